@@ -1,0 +1,28 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native(-community)?',
+  'expo',
+  '@expo(-google-fonts)?',
+  '@react-navigation',
+  'standard-navigation',
+  '@noble',
+  'jose',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch,
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')}))`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('ios', ['**/*.test.ts?(x)']),
+    // Rules and SQL are the same on both phones. Screens and device modules are not.
+    project('android', ['**/*.test.tsx', '**/services/device/**/*.test.ts']),
+  ],
+};
