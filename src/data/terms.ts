@@ -1,0 +1,109 @@
+// Suggestions only: every list also takes free text.
+
+export const DIAGNOSES = [
+  'Glaucoma',
+  'Diabetic retinopathy',
+  'Age-related macular degeneration',
+  'Cataract',
+  'Ocular hypertension',
+  'Diabetic macular oedema',
+  'Retinal vein occlusion',
+  'Retinal detachment',
+  'Uveitis',
+  'Keratoconus',
+  'Dry eye',
+  'Myopia',
+  'Amblyopia',
+  'Strabismus',
+];
+
+export const RISK_FACTORS = [
+  'Diabetes',
+  'High blood pressure',
+  'Smoking',
+  'High myopia',
+  'Steroid use',
+  'Thin cornea',
+  'Pseudoexfoliation',
+  'Eye trauma',
+  'Alpha blocker',
+  'Anticoagulant',
+  'Migraine',
+  'Sleep apnoea',
+];
+
+export const SYMPTOMS = [
+  'Blurred vision',
+  'Glare',
+  'Wavy lines',
+  'Floaters',
+  'Flashes',
+  'Shadow or curtain',
+  'Double vision',
+  'Haloes',
+  'Pain',
+  'Redness',
+  'Light sensitivity',
+  'Dryness',
+  'Watering',
+  'Itching',
+];
+
+export const INJECTION = 'Intravitreal injection';
+
+export const PROCEDURE_TYPES = [
+  'Phacoemulsification with IOL',
+  INJECTION,
+  'YAG capsulotomy',
+  'SLT',
+  'Trabeculectomy',
+  'Vitrectomy',
+  'Small-incision cataract surgery',
+  'Extracapsular cataract surgery',
+  'Secondary IOL',
+  'Aqueous shunt',
+  'MIGS',
+  'Laser iridotomy',
+  'Cyclodiode',
+  'Panretinal laser',
+  'Focal laser',
+  'Retinopexy',
+  'Scleral buckle',
+  'Keratoplasty',
+  'DMEK',
+  'Cross-linking',
+  'Pterygium excision',
+  'LASIK',
+  'Strabismus surgery',
+  'Ptosis surgery',
+];
+
+export const ANAESTHESIA = [
+  'Topical',
+  'Topical with intracameral',
+  'Subconjunctival',
+  "Sub-Tenon's",
+  'Peribulbar',
+  'Retrobulbar',
+  'General',
+];
+
+export const COMPLICATIONS = [
+  'Posterior capsule rupture',
+  'Vitreous loss',
+  'Zonular dialysis',
+  'Anterior capsule tear',
+  'Dropped nucleus',
+  'Iris trauma',
+  'Hyphaema',
+  'Choroidal haemorrhage',
+  'Corneal oedema',
+  'Cystoid macular oedema',
+  'Endophthalmitis',
+  'Uveitis',
+  'Raised IOP',
+  'Hypotony',
+  'Wound leak',
+  'Retained lens matter',
+  'Retinal detachment',
+];

@@ -1,0 +1,23 @@
+import type { Day, FullVisit, Patient, Records } from './records';
+
+// What reads hand to screens, beyond plain records.
+
+export interface ListedPatient extends Patient {
+  /** The last clinic visit. Home readings do not count. */
+  lastVisit: Day | null;
+  hasDraft: boolean;
+}
+
+/** The kinds of record that belong to a patient and have a date. */
+export type DatedKind = 'visit' | 'target' | 'medication' | 'procedure' | 'drawing' | 'annotation';
+
+export interface Holding {
+  kind: DatedKind;
+  count: number;
+  earliest: Day | null;
+}
+
+/** One row of the Timeline. */
+export type TimelineEntry = {
+  [Kind in DatedKind]: { id: string; kind: Kind; record: Kind extends 'visit' ? FullVisit : Records[Kind] };
+}[DatedKind];
