@@ -1,0 +1,34 @@
+import { Database } from 'node-sqlite3-wasm';
+import { connect, type Db } from '../../src/services/records/database';
+import type { SqliteHandle, SqlValue } from '../../src/services/records/driver';
+
+export interface NodeSqlite extends SqliteHandle {
+  /** For bare SQL, in tests and as the benchmark's baseline. */
+  raw: Database;
+}
+
+/** Real SQLite behind expo-sqlite's API. Foreign keys start off, as they do in Expo. */
+export function openNodeSqlite(file?: string): NodeSqlite {
+  const raw = new Database(file);
+  raw.exec('PRAGMA foreign_keys = OFF');
+  return {
+    raw,
+    execAsync: async sql => raw.exec(sql),
+    isInTransactionAsync: async () => raw.inTransaction,
+    closeAsync: async () => raw.close(),
+    async prepareAsync(sql) {
+      const statement = raw.prepare(sql);
+      const writes = /^\s*(insert|update|delete|replace)/i.test(sql);
+      return {
+        async executeAsync<Row>(parameters: SqlValue[]) {
+          const rows = writes ? [] : (statement.all(parameters) as Row[]);
+          return { changes: writes ? statement.run(parameters).changes : 0, getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => statement.finalize(),
+      };
+    },
+  };
+}
+
+/** The app's database, in memory unless a file is given. */
+export const openScratchRecords = (file?: string): Promise<Db> => connect(openNodeSqlite(file));

@@ -1,0 +1,8 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { connect, type Db } from '../records/database';
+import { claimRecords } from './soleInstance';
+
+export async function openRecords(): Promise<Db> {
+  await claimRecords();
+  return connect(await openDatabaseAsync('eyefolk.db'));
+}

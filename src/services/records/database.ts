@@ -1,0 +1,31 @@
+import { Kysely, sql } from 'kysely';
+import { Refusal } from '../../utils/parsed';
+import { dialectFor, type SqliteHandle } from './driver';
+import { MIGRATIONS } from './migrations';
+import type { Tables } from './rows';
+
+/** The database, or a transaction on it. Inside a transaction use only its handle: the database waits for it. */
+export type Db = Kysely<Tables>;
+
+/** Runs `work` in one transaction, joining the caller's if there is one. */
+export const atomically = <T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> =>
+  db.isTransaction ? work(db) : db.transaction().execute(work);
+
+async function migrate(db: Db, handle: SqliteHandle): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
+  const version = rows[0]?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Refusal('These records were saved by a newer version of Eyefolk. Update the app to open them.');
+  }
+  if (version === MIGRATIONS.length) return;
+  const script = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length};`].join('\n');
+  await atomically(db, () => handle.execAsync(script));
+}
+
+/** Brings an open SQLite file up to date. A file that cannot be read is left as it is. */
+export async function connect(handle: SqliteHandle): Promise<Db> {
+  await handle.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  const db = new Kysely<Tables>({ dialect: dialectFor(handle) });
+  await migrate(db, handle);
+  return db;
+}

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { DatedKind, TimelineEntry } from '../../types/views';
+import { groupBy } from '../../utils/collections';
+import type { Db } from './database';
+import { DATED_BY, getRecords } from './store';
+import { getVisits } from './visits';
+
+/** One page of all that a patient has, newest first. */
+export async function listTimeline(db: Db, patientId: string, offset: number, limit: number): Promise<TimelineEntry[]> {
+  const selects = Object.entries(DATED_BY).map(
+    ([kind, column]) => sql`
+      SELECT ${kind} AS kind, id, ${sql.id(column)} AS day, ${kind === 'visit' ? sql`time` : null} AS time, rowid AS added
+      FROM ${sql.id(kind)} WHERE patientId = ${patientId}`,
+  );
+  const { rows } = await sql<{ kind: DatedKind; id: string }>`
+    ${sql.join(selects, sql` UNION ALL `)}
+    ORDER BY day DESC, time DESC, kind, added DESC LIMIT ${limit} OFFSET ${offset}`.execute(db);
+
+  const groups = await Promise.all(
+    [...groupBy(rows, row => row.kind)].map(([kind, ofKind]) => {
+      const ids = ofKind.map(row => row.id);
+      return kind === 'visit' ? getVisits(db, ids) : getRecords(db, kind, ids);
+    }),
+  );
+  const records = new Map(groups.flat().map(record => [record.id, record]));
+  return rows.flatMap(({ id, kind }) =>
+    records.has(id) ? ({ id, kind, record: records.get(id) } as TimelineEntry) : [],
+  );
+}
