@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GUTTER } from '../theme/scales';
+import { themed } from '../theme/themed';
+import { RoundButton } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+export interface BarProps {
+  title: string;
+  subtitle?: string;
+  /** Round buttons at the right. */
+  actions?: ReactNode;
+}
+
+/** The solid bar of a pushed screen. */
+export function AppBar({ title, subtitle, actions, onBack }: BarProps & { onBack: () => void }): ReactElement {
+  return (
+    <Row gap={2} style={[useStyles().bar, { paddingTop: useSafeAreaInsets().top + 6 }]}>
+      <RoundButton kind="onBar" icon="arrow-back" label="Back" onPress={onBack} />
+      <Column fill gap={0}>
+        <Text role="heading" variant="heading" tone="onAccent">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" tone="onAccent" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+/** The large title of a tab's first screen. */
+export function TitleBar({ title, subtitle, actions }: BarProps): ReactElement {
+  return (
+    <Row style={[useStyles().title, { paddingTop: useSafeAreaInsets().top + 16 }]}>
+      <Column fill gap={0}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const useStyles = themed(({ accent }) => ({
+  bar: { padding: 6, backgroundColor: accent },
+  title: { ...COLUMN, paddingHorizontal: GUTTER.list, paddingBottom: 10 },
+}));
