@@ -1,0 +1,71 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { Icon, type IconName } from '../components/Icon';
+import { Row } from '../components/layout';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { useModeWords } from '../hooks/usePreferences';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { themed } from '../theme/themed';
+import { AREAS } from './areas';
+import type { HomeRoutes } from './routes';
+import { pressTab } from './tabPress';
+
+const Tabs = createBottomTabNavigator<HomeRoutes>();
+const TABS = AREAS.flatMap(area => Object.entries(area.homeTabs ?? {})) as [keyof HomeRoutes, ComponentType][];
+const GROUPS = AREAS.flatMap(area => area.settingsGroups ?? []);
+
+const ICONS: Record<keyof HomeRoutes, IconName> = {
+  People: 'people',
+  Audit: 'stats-chart',
+  Query: 'funnel',
+  Settings: 'settings',
+};
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      detachInactiveScreens
+      screenOptions={{ headerShown: false }}
+      tabBar={bar => <HomeTabBar {...bar} />}
+    >
+      {TABS.map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+      <Tabs.Screen name="Settings">{() => <SettingsScreen groups={GROUPS} />}</Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}
+
+/** The stock bar has a fixed height, which clips enlarged labels. */
+function HomeTabBar(bar: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const people = useModeWords().tab;
+  return (
+    <Row wrap gap={0} role="tablist" style={[styles.bar, { paddingBottom: bar.insets.bottom }]}>
+      {bar.state.routes.map((route, index) => {
+        const shown = index === bar.state.index;
+        const tone = shown ? 'accentText' : 'quiet';
+        return (
+          <Tappable
+            key={route.key}
+            role="tab"
+            aria-selected={shown}
+            onPress={() => pressTab(bar, route)}
+            style={styles.tab}
+          >
+            <Icon name={ICONS[route.name as keyof HomeRoutes]} size={23} tone={tone} />
+            <Text variant="tag" tone={tone}>
+              {route.name === 'People' ? people : route.name}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themed(({ card, line }) => ({
+  bar: { borderTopWidth: 1, borderTopColor: line, backgroundColor: card },
+  tab: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 1, paddingHorizontal: 2, paddingVertical: 7 },
+}));

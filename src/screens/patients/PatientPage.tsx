@@ -1,0 +1,54 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { RoundButton } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { ShownPatient } from '../../context/shownPatient';
+import { useDeletePatient, usePatient } from '../../hooks/usePatients';
+import { useModeWords } from '../../hooks/usePreferences';
+import type { Patient } from '../../types/records';
+import { capitalise } from '../../utils/text';
+import { PushedScreen } from '../common/frames';
+import { PatientHead } from './PatientHead';
+
+interface Props {
+  patientId: string;
+  onSwitch: (patientId: string) => void;
+  /** The tabs. */
+  children: ReactNode;
+}
+
+export function PatientPage({ patientId, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const shown = usePatient(patientId);
+  const deleted = useIsFocused() && shown.data === null;
+  useEffect(() => {
+    if (deleted) navigation.goBack();
+  }, [deleted, navigation]);
+
+  return (
+    <PushedScreen title={capitalise(useModeWords().one)} actions={shown.data && <Actions patient={shown.data} />}>
+      <Loaded from={shown}>
+        {patient =>
+          patient && (
+            <ShownPatient value={patient}>
+              <PatientHead />
+              {children}
+            </ShownPatient>
+          )
+        }
+      </Loaded>
+    </PushedScreen>
+  );
+}
+
+function Actions({ patient }: { patient: Patient }): ReactElement {
+  const { navigate } = useNavigation();
+  const deletePatient = useDeletePatient();
+  const patientId = patient.id;
+  return (
+    <>
+      <RoundButton kind="onBar" icon="pencil" label="Edit" onPress={() => navigate('PatientForm', { patientId })} />
+      <RoundButton kind="onBar" icon="trash-outline" label="Delete" onPress={() => deletePatient(patient)} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import { fill, press, renderApp } from '../../../test/renderApp';
+import { countPatients } from '../../services/records/patients';
+
+test('onboarding leads to the empty list, where a patient can be added', async () => {
+  const { db } = await renderApp({ settings: { disclaimerAccepted: false } });
+  await press(/Clinician/, 'radio');
+  await press('I accept', 'checkbox');
+  await press('Continue');
+  expect(screen.getByText('0 / 15')).toBeOnTheScreen();
+
+  await press('Add patient');
+  await fill({ Name: ' Fictional  Person ', 'Date of birth': '1 mar 1960', 'Other diagnosis': 'uveitis' });
+  await press('Save');
+  expect(screen.getByText('Allergies: Not recorded')).toBeOnTheScreen();
+  expect(screen.getByText('Uveitis')).toBeOnTheScreen();
+  expect(await countPatients(db)).toBe(1);
+});
+
+test('records from a newer version are refused with a clear screen', async () => {
+  await renderApp({ seed: db => sql`PRAGMA user_version = 99`.execute(db) });
+  expect(screen.getByText(/saved by a newer version of Eyefolk/)).toBeOnTheScreen();
+});
