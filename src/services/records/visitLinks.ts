@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { FullVisit, Visit } from '../../types/records';
+import { Refusal } from '../../utils/parsed';
+import type { Db } from './database';
+import { getRecord } from './store';
+import { getVisits } from './visits';
+
+/** The visits that a record can be linked to, oldest first. */
+export async function listClinicVisits(db: Db, patientId: string): Promise<FullVisit[]> {
+  const rows = await db
+    .selectFrom('visit')
+    .select('id')
+    .where('patientId', '=', patientId)
+    .where('type', '!=', 'home')
+    .orderBy(sql`date, rowid`)
+    .execute();
+  const ids = rows.map(row => row.id);
+  const visits = new Map((await getVisits(db, ids)).map(visit => [visit.id, visit]));
+  return ids.flatMap(id => visits.get(id) ?? []);
+}
+
+/** The visit that a link names, which must be a clinic visit of the same patient. Null for no link. */
+export async function requireLinkable(db: Db, patientId: string, visitId: string | null): Promise<Visit | null> {
+  if (visitId === null) return null;
+  const visit = await getRecord(db, 'visit', visitId);
+  if (!visit) throw new Refusal('The linked visit has been deleted. Choose another, or none.');
+  if (visit.patientId !== patientId) throw new Refusal('The linked visit belongs to someone else.');
+  if (visit.type === 'home') throw new Refusal('A home reading cannot be linked. Choose a clinic visit.');
+  return visit;
+}
