@@ -47,8 +47,11 @@ class File extends Entry {
 }
 
 class Directory extends Entry {
-  create({ idempotent } = {}) {
+  create({ idempotent, intermediates } = {}) {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
+    const parent = new Directory(parentOf(this.uri));
+    if (intermediates && !parent.exists) parent.create({ intermediates });
+    mustExist(parent.uri);
     disk.set(this.uri, FOLDER);
   }
   list() {

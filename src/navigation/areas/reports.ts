@@ -1,3 +1,4 @@
+import { FileSweeper } from '../../screens/startup/FileSweeper';
 import type { Area } from './area';
 
-export const reports: Area = {};
+export const reports: Area = { Wrapper: FileSweeper };

@@ -1,0 +1,59 @@
+import type { Eye } from '../../types/records';
+
+// A report as plain data. The preview and the printed page are both drawn from it, so they cannot disagree.
+// Every string is text: the renderers escape it.
+
+/** A value that stands out in its cell, with a quiet remark: "24 mmHg", "GAT". */
+export interface ReportValue {
+  text: string;
+  note?: string;
+  amber?: boolean;
+}
+
+export type ReportCell = string | ReportValue[];
+
+export interface ReportColumn {
+  label: string;
+  /** Gives the heading that eye's colour. */
+  eye?: Eye;
+}
+
+export interface ReportFact {
+  label: string;
+  text: string;
+  /** An allergy: red, with a warning sign. */
+  alert?: boolean;
+}
+
+export interface ReportFigure {
+  value: string;
+  label: string;
+  note?: string;
+}
+
+export interface ReportTable {
+  columns: ReportColumn[];
+  rows: ReportCell[][];
+}
+
+export type ReportBlock = {
+  title?: string;
+  /** A quiet line below. A block with nothing else to show still has its title and this. */
+  note?: string;
+  /** On paper, two such blocks in a row stand side by side. */
+  half?: boolean;
+} & (
+  | { kind: 'facts'; facts: ReportFact[] }
+  | { kind: 'figures'; figures: ReportFigure[] }
+  | ({ kind: 'table' } & ReportTable)
+);
+
+export interface Report {
+  /** What it is, as in "Visit report". The PDF is named after it, so it never names a person. */
+  title: string;
+  /** Who or what it is about. Repeated at the foot of each page, with the details. */
+  subject: string;
+  details: string;
+  blocks: ReportBlock[];
+  footer: string;
+}
