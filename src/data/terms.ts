@@ -49,6 +49,8 @@ export const SYMPTOMS = [
   'Itching',
 ];
 
+export const FREQUENCIES = ['At night', 'Once a day', 'Twice a day', '3 times a day', '4 times a day', 'As needed'];
+
 export const INJECTION = 'Intravitreal injection';
 
 export const PROCEDURE_TYPES = [

@@ -1,6 +1,7 @@
 import { EYE_NAMES } from '../data/labels';
 import type { Day, Medication } from '../types/records';
 import { formatDay, formatRange } from './calendar';
+import { accept, refuse, type Parsed } from './parsed';
 import { dotted } from './text';
 
 export type MedicationStatus = 'current' | 'upcoming' | 'past';
@@ -38,4 +39,15 @@ export function describePeriod({ start, stop }: Period, today: Day): string {
   const status = statusOf({ start, stop }, today);
   if (stop && status === 'past') return formatRange({ from: start, to: stop });
   return `${status === 'upcoming' ? 'Starts' : 'Since'} ${formatDay(start)}${stop ? `, stops ${formatDay(stop)}` : ''}`;
+}
+
+export const checkStop = (stop: Day, start: Day): Parsed<Day> =>
+  stop < start ? refuse(`Stop date cannot be before the start date (${formatDay(start)})`) : accept(stop);
+
+/** The day on which a medicine stops when another replaces it from `start`. An earlier stop stands. */
+export function stopOnChange(replaced: Medication, start: Day): Parsed<Day> {
+  if (start < replaced.start) {
+    return refuse(`The change cannot be before ${replaced.name} was started (${formatDay(replaced.start)})`);
+  }
+  return accept(replaced.stop && replaced.stop < start ? replaced.stop : start);
 }

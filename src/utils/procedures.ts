@@ -1,18 +1,36 @@
-import type { Day, PerEye, Procedure } from '../types/records';
-import { formatFromToday } from './calendar';
+import { INTRAVITREAL_DRUGS } from '../data/drugs';
+import { EYE_NAMES } from '../data/labels';
+import { EYES, type Day, type Eye, type PerEye, type Procedure } from '../types/records';
+import { formatDay, formatFromToday, formatGap } from './calendar';
 import { perEye } from './readings';
-import { counted, fold } from './text';
+import { counted, dotted, fold, sameText } from './text';
 
+const DRUG_NAMES = INTRAVITREAL_DRUGS.flatMap(drug => [drug.generic, ...drug.brands]).join('|');
 // An injection elsewhere, such as sub-Tenon's or into a lid, is not part of an intravitreal course.
-const INJECTION_WORDS = /intra-? ?vitreal|anti-? ?vegf|^iv[ti]\b|^(?:eye )?injection$/;
+const INJECTION_WORDS = new RegExp(
+  String.raw`intra-? ?vitreal|anti-? ?vegf|^iv[ti]\b|^(?:eye )?injection$|^(?:injection (?:of )?)?(?:${DRUG_NAMES})`,
+  'i',
+);
 
-/** Whether it is an intravitreal injection, under the list's name or as people type it. */
-export const isInjection = ({ type }: Pick<Procedure, 'type'>): boolean =>
-  INJECTION_WORDS.test(type.trim().toLowerCase());
+/** Whether it is an intravitreal injection, under the list's name or as people type it: "IVT", "Eylea injection". */
+export const isInjection = ({ type }: Pick<Procedure, 'type'>): boolean => INJECTION_WORDS.test(type.trim());
 
 /** "Intravitreal injection: Aflibercept (Eylea)", or the type alone. */
 export const procedureTitle = ({ type, drug }: Pick<Procedure, 'type' | 'drug'>): string =>
   drug ? `${type}: ${drug}` : type;
+
+/** "Trabeculectomy, right eye, 3 Apr 2024". */
+export const describeProcedure = (procedure: Procedure): string =>
+  `${procedureTitle(procedure)}, ${EYE_NAMES[procedure.eye].toLowerCase()}, ${formatDay(procedure.date)}`;
+
+/** The same thing done to one eye twice in a day is most likely one procedure, entered twice. */
+export const findRepeat = (procedure: Procedure, others: readonly Procedure[]): Procedure | undefined =>
+  others.find(
+    ({ date, eye, type }) => date === procedure.date && eye === procedure.eye && sameText(type, procedure.type),
+  );
+
+const courseOf = (procedures: readonly Procedure[], eye: Eye): Procedure[] =>
+  procedures.filter(one => one.eye === eye && isInjection(one)).sort((a, b) => a.date.localeCompare(b.date));
 
 export interface InjectionSummary {
   count: number;
@@ -26,8 +44,8 @@ export interface InjectionSummary {
 /** Null for an eye that has had none. */
 export const summariseInjections = (procedures: readonly Procedure[]): PerEye<InjectionSummary | null> =>
   perEye(eye => {
-    const course = procedures.filter(one => one.eye === eye && isInjection(one));
-    const [first] = course.sort((a, b) => a.date.localeCompare(b.date));
+    const course = courseOf(procedures, eye);
+    const [first] = course;
     const last = course.at(-1);
     if (!first || !last) return null;
     return { count: course.length, first: first.date, last: last.date, lastDrug: last.drug, lastId: last.id };
@@ -36,6 +54,17 @@ export const summariseInjections = (procedures: readonly Procedure[]): PerEye<In
 /** "12 injections, last 6 weeks ago". */
 export const describeInjections = ({ count, last }: InjectionSummary, today: Day): string =>
   `${counted(count, 'injection')}, ${count > 1 ? 'last ' : ''}${formatFromToday(last, today)}`;
+
+/** Each injection's place in its eye's course, by id: "Injection 12 · 6 weeks after the one before". */
+export const placesInCourse = (procedures: readonly Procedure[]): Map<string, string> =>
+  new Map(
+    EYES.flatMap(eye =>
+      courseOf(procedures, eye).map(({ id, date }, index, course): [string, string] => {
+        const before = course[index - 1];
+        return [id, dotted(`Injection ${index + 1}`, before && `${formatGap(before.date, date)} after the one before`)];
+      }),
+    ),
+  );
 
 const DENIALS = /^(?:no|none|nil|nill|nothing|not|without|zero|0|na|nad|uneventful|uncomplicated|routine)$/;
 const FILLERS =
