@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER } from '../theme/scales';
 import { themed } from '../theme/themed';
+import { useTextScale } from '../theme/typeface';
 import { RoundButton } from './Button';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -13,12 +14,15 @@ export interface BarProps {
   actions?: ReactNode;
 }
 
+// Below this the actions move to a line of their own.
+const TITLE_MIN_WIDTH = 100;
+
 /** The solid bar of a pushed screen. */
 export function AppBar({ title, subtitle, actions, onBack }: BarProps & { onBack: () => void }): ReactElement {
   return (
-    <Row gap={2} style={[useStyles().bar, { paddingTop: useSafeAreaInsets().top + 6 }]}>
+    <Row wrap gap={0} style={[useStyles().bar, { paddingTop: useSafeAreaInsets().top + 6 }]}>
       <RoundButton kind="onBar" icon="arrow-back" label="Back" onPress={onBack} />
-      <Column fill gap={0}>
+      <Column fill gap={0} style={{ minWidth: TITLE_MIN_WIDTH * useTextScale() }}>
         <Text role="heading" variant="heading" tone="onAccent">
           {title}
         </Text>
@@ -49,6 +53,6 @@ export function TitleBar({ title, subtitle, actions }: BarProps): ReactElement {
 }
 
 const useStyles = themed(({ accent }) => ({
-  bar: { padding: 6, backgroundColor: accent },
+  bar: { justifyContent: 'flex-end', padding: 6, backgroundColor: accent },
   title: { ...COLUMN, paddingHorizontal: GUTTER.list, paddingBottom: 10 },
 }));

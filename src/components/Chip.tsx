@@ -77,7 +77,7 @@ const useStyles = themed(({ card, line, accent }) => ({
     justifyContent: 'center',
     gap: 4,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     paddingVertical: 7,
     borderRadius: RADIUS.chip,
     borderWidth: 1,

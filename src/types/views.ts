@@ -1,4 +1,4 @@
-import type { Day, FullVisit, Patient, Records } from './records';
+import type { Day, FullVisit, Patient, Reading, Records } from './records';
 
 // What reads hand to screens, beyond plain records.
 
@@ -21,3 +21,16 @@ export interface Holding {
 export type TimelineEntry = {
   [Kind in DatedKind]: { id: string; kind: Kind; record: Kind extends 'visit' ? FullVisit : Records[Kind] };
 }[DatedKind];
+
+/** A next review that no clinic visit has met and the user has not cleared. */
+export interface OpenReview extends Pick<Patient, 'name' | 'relation'> {
+  patientId: string;
+  due: Day;
+  /** The day of the visit that asked for it. */
+  askedOn: Day;
+}
+
+export interface FamilyMember extends ListedPatient {
+  /** The most recent ones, oldest first. */
+  readings: Reading[];
+}

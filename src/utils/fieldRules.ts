@@ -7,6 +7,7 @@ import { formatCount } from './text';
 
 // The pieces that every form's yup schema is built from.
 
+export const TOO_MANY = `Too many: the limit is ${MAX_LIST_ITEMS}`;
 const tooLong = (chars: number): string => `Too long: the limit is ${formatCount(chars)} characters`;
 const atMost = (chars: number): StringSchema => string().max(chars, tooLong(chars));
 
@@ -16,7 +17,7 @@ export const requiredLineRule = (whenBlank: string): StringSchema => lineRule().
 
 export const tagsRule = (): Schema =>
   mixed<Partial<Tags>>()
-    .test('count', `Too many: the limit is ${MAX_LIST_ITEMS}`, tags => (tags?.chosen?.length ?? 0) <= MAX_LIST_ITEMS)
+    .test('count', TOO_MANY, tags => (tags?.chosen?.length ?? 0) <= MAX_LIST_ITEMS)
     .test('length', tooLong(MAX_LINE_CHARS), tags =>
       [tags?.typed ?? '', ...(tags?.chosen ?? [])].every(tag => tag.length <= MAX_LINE_CHARS),
     );

@@ -5,7 +5,8 @@ import { COLUMN, GUTTER } from '../../theme/scales';
 /** Scrolls a part of the form into view. When several ask at once, as errors do, the topmost wins. */
 export const Reveal = createContext<(view: View | null) => void>(() => undefined);
 
-const MARGIN = 12;
+// Enough to show the label above a grid cell.
+const MARGIN = 24;
 const GATHER_MS = 50;
 
 export function FormScroll({ children }: { children: ReactNode }): ReactElement {

@@ -1,10 +1,12 @@
 import { PatientFormScreen } from '../../screens/patients/PatientFormScreen';
 import { PatientListScreen } from '../../screens/patients/PatientListScreen';
 import { TimelineTab } from '../../screens/timeline/TimelineTab';
+import { HomeReadingScreen } from '../../screens/visits/HomeReadingScreen';
+import { VisitFormScreen } from '../../screens/visits/VisitFormScreen';
 import type { Area } from './area';
 
 export const core: Area = {
-  screens: { PatientForm: PatientFormScreen },
+  screens: { PatientForm: PatientFormScreen, VisitForm: VisitFormScreen, HomeReadingForm: HomeReadingScreen },
   homeTabs: { People: PatientListScreen },
   patientTabs: { Timeline: TimelineTab },
 };

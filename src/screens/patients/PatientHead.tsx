@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
@@ -8,6 +10,7 @@ import { useShownPatient } from '../../context/shownPatient';
 import { useToday } from '../../hooks/useToday';
 import { COLUMN, GUTTER } from '../../theme/scales';
 import { themed } from '../../theme/themed';
+import { useTextScale } from '../../theme/typeface';
 import { allergyText, hasAllergy, personFacts } from '../../utils/person';
 
 /** Who this is, and their allergies, above every tab. */
@@ -15,18 +18,21 @@ export function PatientHead(): ReactElement {
   const styles = useStyles();
   const patient = useShownPatient();
   const today = useToday();
+  const textScale = useTextScale();
+  const { navigate } = useNavigation();
   const allergic = hasAllergy(patient.allergies);
   return (
     <View style={styles.band}>
       <ScrollView key={patient.id} tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
-        <Row gap={12}>
+        <Row wrap gap={10}>
           <Avatar name={patient.name} />
-          <Column fill gap={0}>
+          <Column fill gap={0} style={{ minWidth: 110 * textScale }}>
             <Text role="heading" aria-level={2} variant="figure">
               {patient.name}
             </Text>
             <Text variant="caption">{personFacts(patient, today)}</Text>
           </Column>
+          <Button compact label="Add visit" onPress={() => navigate('VisitForm', { patientId: patient.id })} />
         </Row>
         <Row wrap gap={6}>
           {patient.relation ? <Pill mood="solid" label={patient.relation} /> : null}

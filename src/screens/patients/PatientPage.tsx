@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { RoundButton } from '../../components/Button';
+import { Button, RoundButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { ShownPatient } from '../../context/shownPatient';
 import { useDeletePatient, usePatient } from '../../hooks/usePatients';
@@ -47,6 +47,7 @@ function Actions({ patient }: { patient: Patient }): ReactElement {
   const patientId = patient.id;
   return (
     <>
+      <Button compact kind="onBar" label="Summary" onPress={() => navigate('Report', { patientId, kind: 'summary' })} />
       <RoundButton kind="onBar" icon="pencil" label="Edit" onPress={() => navigate('PatientForm', { patientId })} />
       <RoundButton kind="onBar" icon="trash-outline" label="Delete" onPress={() => deletePatient(patient)} />
     </>

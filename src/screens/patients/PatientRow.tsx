@@ -12,6 +12,7 @@ import type { ListedPatient } from '../../types/views';
 import { formatDay } from '../../utils/calendar';
 import { personFacts } from '../../utils/person';
 import { dotted } from '../../utils/text';
+import { DraftPill } from './DraftPill';
 
 export const PatientRow = memo(function PatientRow({ patient }: { patient: ListedPatient }): ReactElement {
   const navigation = useNavigation();
@@ -30,6 +31,7 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Liste
             </Text>
           )}
           <Text variant="caption">{lastVisit ? `Last visit ${formatDay(lastVisit)}` : 'No visits yet'}</Text>
+          {patient.hasDraft && <DraftPill />}
         </Column>
       </Tappable>
       <RoundButton

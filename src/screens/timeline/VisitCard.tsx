@@ -25,6 +25,7 @@ export function VisitCard({ visit }: { visit: FullVisit }): ReactElement {
       title={VISIT_TYPE_NAMES[visit.type]}
       detail={dotted(formatDay(visit.date), visit.time)}
       onPress={() => navigate(atHome ? 'HomeReadingForm' : 'VisitForm', params)}
+      onReport={atHome ? undefined : () => navigate('Report', { ...params, kind: 'visit' })}
     >
       {visit.measurements.length > 0 && (
         <EyeColumns>

@@ -1,15 +1,18 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { FullVisit, Procedure, Reading, Visit, VisitInput } from '../../types/records';
 import { dayOf, formatDay } from '../../utils/calendar';
 import { groupBy } from '../../utils/collections';
 import { checkDay } from '../../utils/dateEntry';
 import { Refusal, valueOf } from '../../utils/parsed';
-import { checkNextReview } from '../../utils/visitRules';
+import { checkNextReview } from '../../utils/visits/reviews';
 import { atomically, type Db } from './database';
 import { deleteDraft, type DraftOwner } from './drafts';
 import { requirePatient } from './patients';
 import { fromRow } from './rows';
 import { getRecords, putRecords } from './store';
+
+// Someone with a home tonometer has thousands.
+const LATEST_HOME_READINGS = 30;
 
 /** Visits with their readings and symptoms, in three reads however many there are. */
 export async function getVisits(db: Db, ids: readonly string[]): Promise<FullVisit[]> {
@@ -32,18 +35,35 @@ export async function getVisits(db: Db, ids: readonly string[]): Promise<FullVis
 
 export const getVisit = async (db: Db, id: string): Promise<FullVisit | null> => (await getVisits(db, [id]))[0] ?? null;
 
-/** Every reading of one patient, oldest first, with each visit's readings together. */
-export async function listReadings(db: Db, patientId: string): Promise<Reading[]> {
+async function readingsWhere(db: Db, condition: RawBuilder<boolean>): Promise<Reading[]> {
   const rows = await db
     .selectFrom('visit')
     .innerJoin('measurement', 'measurement.visitId', 'visit.id')
     .selectAll('measurement')
     .select(['visit.type', 'visit.time'])
-    .where('visit.patientId', '=', patientId)
+    .where(condition)
     .orderBy(sql`visit.date, visit.time, visit.createdAt, visit.rowid, measurement.rowid`)
     .execute();
   return rows.map(row => Object.assign(fromRow('measurement', row), { home: row.type === 'home', time: row.time }));
 }
+
+/** Every reading of one patient, oldest first, with each visit's readings together. */
+export const listReadings = (db: Db, patientId: string): Promise<Reading[]> =>
+  readingsWhere(db, sql`visit.patientId = ${patientId}`);
+
+/** In one read and the same order: these patients' clinic readings, and the latest of their home readings. */
+export const listMainReadings = (db: Db, patientIds: readonly string[]): Promise<Reading[]> =>
+  readingsWhere(
+    db,
+    sql`visit.rowid IN (
+      SELECT clinic.rowid FROM json_each(${JSON.stringify(patientIds)}) AS member
+        CROSS JOIN visit AS clinic ON clinic.patientId = member.value AND clinic.type <> 'home'
+      UNION ALL
+      SELECT home.rowid FROM json_each(${JSON.stringify(patientIds)}) AS member
+        CROSS JOIN visit AS home ON home.rowid IN (
+          SELECT rowid FROM visit WHERE patientId = member.value AND type = 'home'
+          ORDER BY date DESC, time DESC LIMIT ${LATEST_HOME_READINGS}))`,
+  );
 
 export async function listLinkedProcedures(db: Db, visitId: string): Promise<Procedure[]> {
   const rows = await db
