@@ -1,3 +1,5 @@
+import { GraphsTab } from '../../screens/graphs/GraphsTab';
+import { TargetFormScreen } from '../../screens/graphs/TargetFormScreen';
 import type { Area } from './area';
 
-export const graphs: Area = {};
+export const graphs: Area = { screens: { TargetForm: TargetFormScreen }, patientTabs: { Graphs: GraphsTab } };

@@ -48,7 +48,7 @@ export interface ChartScene extends Scene {
 
 export const CHART_TITLES: Record<MeasurementKind, string> = { VA: 'Visual acuity', IOP: 'Eye pressure (IOP)' };
 
-const USUAL_PLOT_HEIGHT = 190;
+export const USUAL_PLOT_HEIGHT = 190;
 const LARGEST_TEXT_SCALE = 2;
 /** Keeps the outermost marks, with their rings and flags, inside the plot. */
 const INSET = 10;
@@ -70,12 +70,18 @@ function wholePeriod(records: ChartRecords, today: Day): DayRange | null {
   return { from: days[0] ?? measured.from, to: days.at(-1) ?? measured.to };
 }
 
+export const readingsWithin = (readings: readonly Reading[], range?: DayRange | null): readonly Reading[] =>
+  range ? readings.filter(reading => isWithin(reading.date, range)) : readings;
+
+export const chartReadings = ({ records, kind, range }: ChartSpec): Reading[] =>
+  readingsWithin(records.readings, range).filter(reading => reading.kind === kind);
+
 /** A whole chart with its legend, but no title. Null when it would have no readings. */
-export function chartScene({ kind, records, unit, today, range }: ChartSpec, size: ChartSize): ChartScene | null {
+export function chartScene(spec: ChartSpec, size: ChartSize): ChartScene | null {
+  const { kind, records, unit, today, range } = spec;
   const period = range ?? wholePeriod(records, today);
-  if (!period) return null;
-  const readings = records.readings.filter(reading => reading.kind === kind && isWithin(reading.date, period));
-  if (!readings.length) return null;
+  const readings = chartReadings(spec);
+  if (!period || !readings.length) return null;
   const targets = kind === 'IOP' ? targetsDuring(records.targets, period) : [];
   const treatments = treatmentsOf(records).filter(({ date }) => isWithin(date, period));
 

@@ -5,7 +5,7 @@ import { labelAt, lineHeight, textWidth, wrapText } from './lettering';
 import { amberRings, eyeLine, FULL_MARK_SIZE, lowVisionFlags, marks, markStyleOf } from './marks';
 import type { Band, Frame } from './scales';
 import { across, type Point, type Shape } from './scene';
-import { targetLine } from './targets';
+import { latestTargets, targetLine } from './targets';
 
 interface Entry {
   text: string;
@@ -42,7 +42,7 @@ function entriesFor(readings: readonly Reading[], targets: readonly Target[]): E
         lowVisionFlags([{ x: x - 3, y: y + 7 }], 'quiet'),
       ]),
     ),
-    ...EYES.flatMap(eye => targets.filter(target => target.eye === eye).slice(-1)).map(({ eye, value }) =>
+    ...latestTargets(targets).map(({ eye, value }) =>
       lineEntry(`${EYE_NAMES[eye]} target ${formatPressure(value)}`, at => [targetLine(lineThrough(at), eye)]),
     ),
     ...(anyAmber ? [markEntry(`Above ${AMBER_ABOVE_MMHG} mmHg`, at => amberRings([at], 4))] : []),

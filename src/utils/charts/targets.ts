@@ -17,6 +17,9 @@ export const targetsDuring = (targets: readonly Target[], { from, to }: DayRange
       .filter(({ date, until }) => !until || (until > from && until > date)),
   );
 
+export const latestTargets = (targets: readonly Target[]): Target[] =>
+  EYES.flatMap(eye => targets.filter(target => target.eye === eye).slice(-1));
+
 /** Broad and pale, so that it is never taken for a run of equal readings. */
 export const targetLine = (d: string, eye: Eye): Shape => ({ ...eyeLine(d, eye, 3.5), opacity: 0.4 });
 

@@ -1,7 +1,7 @@
-import { INJECTION } from '../../data/terms';
 import type { Tone } from '../../theme/palettes';
 import type { Day, Medication, Procedure } from '../../types/records';
-import { capitalise, fold, sameText } from '../text';
+import { isInjection } from '../procedures';
+import { capitalise, fold } from '../text';
 
 /** A procedure, or the start of a medication. */
 export interface Treatment {
@@ -11,14 +11,19 @@ export interface Treatment {
   date: Day;
 }
 
+const nameOf = ({ type, drug }: Procedure): string =>
+  drug && isInjection({ type }) ? `${capitalise(drug)} injection` : type;
+
 export const treatmentsOf = (records: {
   procedures: readonly Procedure[];
   medications: readonly Medication[];
 }): Treatment[] => [
-  ...records.procedures.map(({ type, drug, eye, date }): Treatment => {
-    const name = sameText(type, INJECTION) ? capitalise(`${drug} injection`.trim()) : type;
-    return { kind: 'procedure', name, eye, date };
-  }),
+  ...records.procedures.map((one): Treatment => ({
+    kind: 'procedure',
+    name: nameOf(one),
+    eye: one.eye,
+    date: one.date,
+  })),
   ...records.medications.map(({ name, eye, start }): Treatment => ({ kind: 'medication', name, eye, date: start })),
 ];
 

@@ -1,0 +1,79 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { themed } from '../../theme/themed';
+import { useTextScale } from '../../theme/typeface';
+import { chartScene, USUAL_PLOT_HEIGHT, type ChartSpec } from '../../utils/charts/chart';
+import { nearestReading } from '../../utils/charts/readOut';
+import { SceneView } from './SceneView';
+
+interface Props {
+  spec: ChartSpec;
+  width: number;
+  /** The visit under the cursor. */
+  visitId: string;
+  onPick: (visitId: string) => void;
+}
+
+const RING = 18;
+const SLIDE_FROM = 8;
+const FLATTEST_PLOT = 0.4;
+
+/** A chart on which a tap, or a slide sideways, picks the nearest visit. A slide up or down is left to scroll. */
+export function TouchChart({ spec, width, visitId, onPick }: Props): ReactElement | null {
+  const styles = useStyles();
+  const textScale = useTextScale();
+  const scene = useMemo(() => {
+    const plotHeight = Math.round(Math.max(USUAL_PLOT_HEIGHT * Math.sqrt(textScale), width * FLATTEST_PLOT));
+    return chartScene(spec, { width, plotHeight, textScale });
+  }, [spec, width, textScale]);
+  const touch = useRef({ pageX: 0, pageY: 0, sliding: false });
+  if (!scene) return null;
+
+  const pick = ({ nativeEvent }: GestureResponderEvent): void =>
+    onPick(nearestReading(scene.points, { x: nativeEvent.locationX, y: nativeEvent.locationY }).visitId);
+
+  function begin({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    touch.current = { pageX, pageY, sliding: false };
+  }
+
+  function move(event: GestureResponderEvent): void {
+    const sideways = Math.abs(event.nativeEvent.pageX - touch.current.pageX);
+    const upOrDown = Math.abs(event.nativeEvent.pageY - touch.current.pageY);
+    if (sideways > Math.max(SLIDE_FROM, upOrDown)) touch.current.sliding = true;
+    if (touch.current.sliding) pick(event);
+  }
+
+  const picked = scene.points.filter(point => point.reading.visitId === visitId);
+  const { top, bottom } = scene.plot;
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => !touch.current.sliding}
+      onResponderGrant={begin}
+      onResponderMove={move}
+      onResponderRelease={pick}
+      style={styles.surface}
+    >
+      {picked[0] && <View style={[styles.cursor, { left: picked[0].x, top, height: bottom - top }]} />}
+      <SceneView scene={scene} />
+      {picked.map(({ x, y, reading }) => (
+        <View key={reading.id} style={[styles.ring, { left: x, top: y }]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed(({ text }) => ({
+  // With no child taking the touch, its place is always measured from this corner.
+  surface: { pointerEvents: 'box-only', userSelect: 'none' },
+  cursor: { position: 'absolute', width: 6, marginLeft: -3, backgroundColor: text, opacity: 0.1 },
+  ring: {
+    position: 'absolute',
+    width: RING,
+    height: RING,
+    margin: -RING / 2,
+    borderRadius: RING / 2,
+    borderWidth: 1,
+    borderColor: text,
+  },
+}));

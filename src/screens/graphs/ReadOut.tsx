@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { EyeLabel } from '../../components/EyeLabel';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useOpenSitting } from '../../hooks/graphs/useOpenSitting';
+import { useAcuityUnit } from '../../hooks/usePreferences';
+import { RADIUS } from '../../theme/scales';
+import { themed } from '../../theme/themed';
+import { EYES } from '../../types/records';
+import { formatDay } from '../../utils/calendar';
+import { speakOpening, speakReading, type Sitting } from '../../utils/charts/readOut';
+import { dotted } from '../../utils/text';
+import { ReadingLine } from './ReadingLine';
+
+/** The visit under a chart's cursor. It sits above the chart, clear of the finger, and opens the visit. */
+export function ReadOut({ sitting }: { sitting: Sitting }): ReactElement {
+  const styles = useStyles();
+  const unit = useAcuityUnit();
+  const spoken = [speakOpening(sitting), ...sitting.readings.map(reading => speakReading(reading, unit))].join('. ');
+  return (
+    <Tappable aria-label={spoken} aria-live="polite" onPress={useOpenSitting(sitting)} style={styles.box}>
+      <Row wrap gap={0} style={styles.head}>
+        <Text variant="tag">{dotted(formatDay(sitting.date), sitting.time)}</Text>
+        <Row gap={2} style={styles.link}>
+          <Text variant="tag" tone="accentText" style={styles.link}>
+            {sitting.home ? 'Open home reading' : 'Open visit'}
+          </Text>
+          <Icon name="arrow-forward" size={14} />
+        </Row>
+      </Row>
+      {EYES.map(eye => {
+        const own = sitting.readings.filter(reading => reading.eye === eye);
+        return (
+          <Row key={eye} wrap gap={0} style={styles.eye}>
+            <Column style={styles.eyeName}>
+              <EyeLabel eye={eye} />
+            </Column>
+            {own.map(reading => (
+              <ReadingLine key={reading.id} reading={reading} brief={own.length > 1} />
+            ))}
+            {!own.length && <Text variant="caption">Not measured</Text>}
+          </Row>
+        );
+      })}
+    </Tappable>
+  );
+}
+
+const useStyles = themed(({ page }) => ({
+  box: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.field, backgroundColor: page },
+  head: { justifyContent: 'space-between', columnGap: 8 },
+  link: { flexShrink: 1 },
+  // As high without a reading as with one, so that the chart stays still under a sliding finger.
+  eye: { minHeight: 22, columnGap: 10 },
+  eyeName: { minWidth: 74 },
+}));

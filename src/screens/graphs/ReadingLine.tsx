@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../components/layout';
+import { ReadingValue } from '../../components/ReadingValue';
+import { Text } from '../../components/Text';
+import { useAcuityUnit } from '../../hooks/usePreferences';
+import type { Reading } from '../../types/records';
+import { otherScaleOf, qualifierOf } from '../../utils/charts/readOut';
+import { dotted } from '../../utils/text';
+
+/** A value with how it was measured and, unless `brief`, what it is on the other scale. */
+export function ReadingLine({ reading, brief }: { reading: Reading; brief?: boolean }): ReactElement {
+  const unit = useAcuityUnit();
+  const detail = dotted(!brief && otherScaleOf(reading, unit), qualifierOf(reading));
+  return (
+    <Row wrap gap={0} style={styles.line}>
+      <ReadingValue reading={reading} unit={unit} />
+      {detail ? (
+        <Text variant="caption" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { maxWidth: '100%', columnGap: 6 }, detail: { flexShrink: 1 } });
