@@ -1,4 +1,4 @@
-import { previews } from './device/previews';
+import { dropPreviews } from './drawings/sweep';
 import type { Db } from './records/database';
 import { deleteRecord } from './records/store';
 
@@ -6,5 +6,5 @@ import { deleteRecord } from './records/store';
 export async function deletePatient(db: Db, id: string): Promise<void> {
   const drawings = await db.selectFrom('drawing').select('previewPath').where('patientId', '=', id).execute();
   await deleteRecord(db, 'patient', id);
-  await previews.remove(drawings.map(drawing => drawing.previewPath));
+  await dropPreviews(drawings);
 }

@@ -1,3 +1,4 @@
+import type { Drawing } from '../../types/records';
 import { previews } from '../device/previews';
 import { atomically, type Db } from '../records/database';
 
@@ -13,3 +14,7 @@ export const sweepPreviews = (db: Db): Promise<void> =>
     const named = new Set(rows.map(row => row.previewPath));
     await previews.remove(files.filter(file => !named.has(file)));
   });
+
+/** Removes PNGs whose rows are gone. That change stands even if a file will not go, which the next start sweeps up. */
+export const dropPreviews = (drawings: readonly Pick<Drawing, 'previewPath'>[]): Promise<void> =>
+  previews.remove(drawings.map(drawing => drawing.previewPath)).catch(() => undefined);

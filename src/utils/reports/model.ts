@@ -1,4 +1,5 @@
-import type { Eye } from '../../types/records';
+import type { Drawing, Eye } from '../../types/records';
+import type { ChartSpec } from '../charts/chart';
 
 // A report as plain data. The preview and the printed page are both drawn from it, so they cannot disagree.
 // Every string is text: the renderers escape it.
@@ -16,6 +17,8 @@ export interface ReportColumn {
   label: string;
   /** Gives the heading that eye's colour. */
   eye?: Eye;
+  /** Its share of the width on paper, to line up with another table. Otherwise its text decides. */
+  percent?: number;
 }
 
 export interface ReportFact {
@@ -46,6 +49,8 @@ export type ReportBlock = {
   | { kind: 'facts'; facts: ReportFact[] }
   | { kind: 'figures'; figures: ReportFigure[] }
   | ({ kind: 'table' } & ReportTable)
+  | { kind: 'chart'; chart: ChartSpec }
+  | { kind: 'drawings'; drawings: Drawing[] }
 );
 
 export interface Report {

@@ -1,0 +1,43 @@
+import type { StackRoutes } from '../../navigation/routes';
+import type { Day } from '../../types/records';
+import type { AcuityUnit } from '../../types/settings';
+import { Refusal } from '../../utils/parsed';
+import type { Report } from '../../utils/reports/model';
+import { procedureReport, visitReport } from '../../utils/reports/recordReports';
+import { summaryReport } from '../../utils/reports/summary';
+import type { Db } from '../records/database';
+import { requirePatient } from '../records/patients';
+import { fromRow } from '../records/rows';
+import { listRecords } from '../records/store';
+import { getVisit, getVisits, listReadings } from '../records/visits';
+
+export async function readReport(db: Db, wanted: StackRoutes['Report'], unit: AcuityUnit, today: Day): Promise<Report> {
+  const { patientId } = wanted;
+  const [patient, readings, medications, procedures, targets] = await Promise.all([
+    requirePatient(db, patientId),
+    listReadings(db, patientId),
+    listRecords(db, 'medication', patientId),
+    listRecords(db, 'procedure', patientId),
+    listRecords(db, 'target', patientId),
+  ]);
+  const records = { readings, medications, procedures, targets };
+  const sources = { patient, records, unit, today };
+  if (wanted.kind === 'summary') return summaryReport(sources);
+
+  // A record is looked for only among this person's, so it can never print under another's name.
+  const missing = new Refusal(`This ${wanted.kind} is no longer in the record.`);
+  if (wanted.kind === 'procedure') {
+    const procedure = records.procedures.find(({ id }) => id === wanted.recordId);
+    if (!procedure) throw missing;
+    const links = [procedure.preVisitId, procedure.postVisitId].filter(id => id !== null);
+    return procedureReport(sources, procedure, await getVisits(db, links));
+  }
+
+  const [visit, notes, drawings] = await Promise.all([
+    getVisit(db, wanted.recordId),
+    db.selectFrom('annotation').selectAll().where('visitId', '=', wanted.recordId).orderBy('date').execute(),
+    db.selectFrom('drawing').selectAll().where('visitId', '=', wanted.recordId).orderBy('eye').execute(),
+  ]);
+  if (visit?.patientId !== patientId) throw missing;
+  return visitReport(sources, visit, { notes, drawings: drawings.map(row => fromRow('drawing', row)) });
+}
