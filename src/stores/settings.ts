@@ -8,6 +8,8 @@ const DEFAULTS: Settings = {
   vaUnit: 'metric',
   entitled: false,
   lastBackupAt: null,
+  passphraseCheck: null,
+  ownBackups: {},
   disclaimerAccepted: false,
 };
 

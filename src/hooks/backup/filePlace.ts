@@ -1,0 +1,1 @@
+export { filePlace } from '../../services/backup/filePlace';

@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useBackupReminder } from '../../hooks/backup/useBackupStatus';
+
+export function BackupReminder(): ReactNode {
+  const navigation = useNavigation();
+  const message = useBackupReminder();
+  if (!message) return null;
+  const backUp = <Button compact kind="quiet" label="Back up now" onPress={() => navigation.navigate('FileBackup')} />;
+  return <Notice mood="amber" icon="shield-half-outline" message={message} action={backUp} />;
+}

@@ -1,0 +1,16 @@
+import type { Archive, PassphraseCheck } from '../types/backup';
+import { changeSettings, useSettings } from './settings';
+
+/** Whether this device made or restored the archive that a place holds. If not, it may hold records found nowhere else. */
+export const isOwnBackup = (placeId: string, archiveId: string): boolean =>
+  useSettings.getState().ownBackups[placeId] === archiveId;
+
+/** Notes that a place holds the records as they were at `createdAt`. */
+export function rememberBackup(
+  placeId: string,
+  { id, createdAt }: Omit<Archive, 'bytes'>,
+  passphraseCheck: PassphraseCheck,
+): void {
+  const ownBackups = { ...useSettings.getState().ownBackups, [placeId]: id };
+  changeSettings({ lastBackupAt: createdAt, passphraseCheck, ownBackups });
+}
