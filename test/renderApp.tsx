@@ -14,14 +14,14 @@ notifyManager.setScheduler(queueMicrotask);
 
 /** Waits for the reads and writes that an action started, and for those that their results start. */
 export async function settle() {
-  for (let round = 0; round < 3; round++) await act(() => new Promise(resolve => setTimeout(resolve)));
+  for (let round = 0; round < 3; round++) await act(() => new Promise(resolve => setTimeout(resolve, 20)));
 }
 
 /** The whole app on real SQLite, past onboarding. `seed` fills the database first. */
-export async function renderApp({ settings = {}, seed = async _db => {} } = {}) {
+export async function renderApp({ settings = {}, seed = async () => {} } = {}) {
   const sqlite = openNodeSqlite();
   const db = await connect(sqlite);
-  await seed(db);
+  await seed(db, sqlite);
   openDatabaseAsync.mockResolvedValue(sqlite);
   usePrompts.setState(usePrompts.getInitialState());
   useSettings.setState({ ...useSettings.getInitialState(), disclaimerAccepted: true, ...settings });

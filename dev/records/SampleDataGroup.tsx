@@ -6,13 +6,15 @@ import { useToday } from '../../src/hooks/useToday';
 import { attempt, toast } from '../../src/stores/prompts';
 import { loadCohort } from '../cohort/load';
 import { parseCohort } from '../cohort/parse';
+import { loadSampleFamily } from './sampleFamily';
 
 export function SampleDataGroup(): ReactElement {
   const today = useToday();
   const addCohort = useWrite(loadCohort);
+  const addFamily = useWrite(loadSampleFamily);
   const [busy, setBusy] = useState(false);
 
-  async function load(add: () => Promise<void>): Promise<void> {
+  async function load(add: () => Promise<unknown>): Promise<void> {
     setBusy(true);
     if (await attempt('Nothing was loaded', add)) toast('Records loaded');
     setBusy(false);
@@ -25,6 +27,12 @@ export function SampleDataGroup(): ReactElement {
 
   return (
     <RowGroup title="Development: records">
+      <IconRow
+        icon="people-outline"
+        title="Load the sample family"
+        detail="Four fictional people"
+        onPress={busy ? undefined : () => load(() => addFamily(today))}
+      />
       <IconRow
         icon="document-text-outline"
         title="Load a cohort file"

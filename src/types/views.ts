@@ -1,4 +1,4 @@
-import type { Day, FullVisit, Patient, Reading, Records } from './records';
+import type { Day, FullVisit, Medication, Patient, Procedure, Reading, Records } from './records';
 
 // What reads hand to screens, beyond plain records.
 
@@ -31,6 +31,14 @@ export interface OpenReview extends Pick<Patient, 'name' | 'relation'> {
 }
 
 export interface FamilyMember extends ListedPatient {
-  /** The most recent ones, oldest first. */
+  /** Oldest first. */
   readings: Reading[];
+}
+
+/** Where a person stands today, at the top of their Timeline. */
+export interface Overview {
+  readings: Reading[];
+  medications: Medication[];
+  procedures: Procedure[];
+  reviews: OpenReview[];
 }

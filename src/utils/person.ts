@@ -1,7 +1,7 @@
 import { SEX_NAMES } from '../data/labels';
 import { ME } from '../data/relations';
 import type { Day, Patient } from '../types/records';
-import { formatAge } from './calendar';
+import { formatAge, formatDay } from './calendar';
 import { dotted, fold } from './text';
 
 /** Who a form or graph is about. The relation comes first, so that a long name never pushes it out of sight. */
@@ -10,6 +10,8 @@ export const personLabel = ({ name, relation }: Pick<Patient, 'name' | 'relation
 /** "66 years · Female · ID 1042". */
 export const personFacts = ({ dob, sex, mrn }: Pick<Patient, 'dob' | 'sex' | 'mrn'>, today: Day): string =>
   dotted(formatAge(dob, today), sex !== 'unknown' && SEX_NAMES[sex], mrn && `ID ${mrn}`);
+
+export const lastVisitText = (day: Day | null): string => (day ? `Last visit ${formatDay(day)}` : 'No visits yet');
 
 /** A blank means that nobody asked, which is not the same as none. */
 export const allergyText = (allergies: string): string => allergies.trim() || 'Not recorded';

@@ -11,6 +11,7 @@ import { Refusal } from '../../utils/parsed';
 import { visitSchema } from '../../utils/visits/visitSchema';
 import { asDraft, visitInput, type VisitValues } from '../../utils/visits/visitValues';
 import { useDeleteRecord } from '../usePatientRecords';
+import { usePostOpLink } from '../usePostOpLink';
 import { useIsPersonal } from '../usePreferences';
 import { useRecordForm, type RecordForm } from '../useRecordForm';
 import { useWrite } from '../useRecords';
@@ -27,6 +28,7 @@ export function useVisitForm(subject: VisitSubject): { form: RecordForm<VisitVal
   const discardDraft = useWrite(deleteDraft);
   const deleteRecord = useDeleteRecord();
   const keeper = useDraft(draftOwner);
+  const offerPostOpLink = usePostOpLink();
   const askAboutReviews = useEarlyReviewQuestion();
   // Only the family home lists reviews, so only there is the question worth a tap.
   const listsReviews = useIsPersonal();
@@ -39,6 +41,7 @@ export function useVisitForm(subject: VisitSubject): { form: RecordForm<VisitVal
       if (atHome && !visit.measurements.length) throw new Refusal('Enter the pressure of at least one eye.');
       await keeper.endWith(() => write(visit, draftOwner ?? undefined));
       toast(atHome ? 'Reading saved' : 'Visit saved');
+      await offerPostOpLink(visit);
       if (listsReviews && !isStored && !atHome) await askAboutReviews(visit, subject.otherVisits);
     },
     onDiscard: async () =>

@@ -1,5 +1,5 @@
 import { PatientFormScreen } from '../../screens/patients/PatientFormScreen';
-import { PatientListScreen } from '../../screens/patients/PatientListScreen';
+import { PeopleScreen } from '../../screens/patients/PeopleScreen';
 import { TimelineTab } from '../../screens/timeline/TimelineTab';
 import { HomeReadingScreen } from '../../screens/visits/HomeReadingScreen';
 import { VisitFormScreen } from '../../screens/visits/VisitFormScreen';
@@ -7,6 +7,6 @@ import type { Area } from './area';
 
 export const core: Area = {
   screens: { PatientForm: PatientFormScreen, VisitForm: VisitFormScreen, HomeReadingForm: HomeReadingScreen },
-  homeTabs: { People: PatientListScreen },
+  homeTabs: { People: PeopleScreen },
   patientTabs: { Timeline: TimelineTab },
 };

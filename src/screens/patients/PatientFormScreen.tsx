@@ -12,6 +12,7 @@ import { usePatientForm, usePatientSubject, type PatientSubject } from '../../ho
 import { useIsPersonal, useModeWords } from '../../hooks/usePreferences';
 import type { StackProps } from '../../navigation/routes';
 import { FormLoader, FormScreen } from '../common/FormScreen';
+import { FamilyHistoryField } from '../family/FamilyHistoryField';
 
 type Props = StackProps<'PatientForm'>;
 
@@ -46,7 +47,7 @@ function PatientForm(props: { title: string; subject: PatientSubject } & Pick<Pr
       <Section title="Eye health" gap={14}>
         <TagsField name="diagnoses" label="Diagnoses" otherLabel="Other diagnosis" options={DIAGNOSES} />
         <TextField name="allergies" label="Allergies" hint="If there are none, say so. A blank means unknown." />
-        <TextField name="familyHistory" label="Family history" multiline />
+        <FamilyHistoryField relatives={props.subject.relatives} />
         <TagsField name="riskFactors" label="Risk factors" otherLabel="Other risk factor" options={RISK_FACTORS} />
       </Section>
     </FormScreen>

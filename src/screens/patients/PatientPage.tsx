@@ -3,11 +3,13 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Button, RoundButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { ShownPatient } from '../../context/shownPatient';
+import { useSwitchableFamily } from '../../hooks/useFamily';
 import { useDeletePatient, usePatient } from '../../hooks/usePatients';
 import { useModeWords } from '../../hooks/usePreferences';
 import type { Patient } from '../../types/records';
 import { capitalise } from '../../utils/text';
 import { PushedScreen } from '../common/frames';
+import { MemberSwitcher } from '../family/MemberSwitcher';
 import { PatientHead } from './PatientHead';
 
 interface Props {
@@ -17,8 +19,10 @@ interface Props {
   children: ReactNode;
 }
 
-export function PatientPage({ patientId, children }: Props): ReactElement {
+export function PatientPage({ patientId, onSwitch, children }: Props): ReactElement {
   const navigation = useNavigation();
+  // Read first, so that the switcher is there when the page appears.
+  const { data: family = [] } = useSwitchableFamily();
   const shown = usePatient(patientId);
   const deleted = useIsFocused() && shown.data === null;
   useEffect(() => {
@@ -31,6 +35,7 @@ export function PatientPage({ patientId, children }: Props): ReactElement {
         {patient =>
           patient && (
             <ShownPatient value={patient}>
+              <MemberSwitcher family={family} onSwitch={onSwitch} />
               <PatientHead />
               {children}
             </ShownPatient>

@@ -9,8 +9,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useToday';
 import type { ListedPatient } from '../../types/views';
-import { formatDay } from '../../utils/calendar';
-import { personFacts } from '../../utils/person';
+import { lastVisitText, personFacts } from '../../utils/person';
 import { dotted } from '../../utils/text';
 import { DraftPill } from './DraftPill';
 
@@ -30,7 +29,7 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Liste
               {diagnoses.join(', ')}
             </Text>
           )}
-          <Text variant="caption">{lastVisit ? `Last visit ${formatDay(lastVisit)}` : 'No visits yet'}</Text>
+          <Text variant="caption">{lastVisitText(lastVisit)}</Text>
           {patient.hasDraft && <DraftPill />}
         </Column>
       </Tappable>

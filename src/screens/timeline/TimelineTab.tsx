@@ -1,28 +1,44 @@
 import type { ReactElement } from 'react';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
+import { Section } from '../../components/Section';
 import { useShownPatient } from '../../context/shownPatient';
-import { useTimeline } from '../../hooks/useTimeline';
-import { VisitCard } from './VisitCard';
+import { useOverview, useTimeline } from '../../hooks/useTimeline';
+import { OverviewCards } from './OverviewCards';
+import { TimelineRow } from './TimelineRow';
 
 export function TimelineTab(): ReactElement {
-  const timeline = useTimeline(useShownPatient().id);
+  const { id } = useShownPatient();
+  const overview = useOverview(id);
+  const timeline = useTimeline(id);
   return (
-    <Loaded from={timeline}>
-      {entries => (
-        <CardList
-          data={entries}
-          renderItem={({ item }) => (item.kind === 'visit' ? <VisitCard visit={item.record} /> : null)}
-          onEndReached={timeline.loadMore}
-          ListEmptyComponent={
-            <EmptyState
-              icon="time-outline"
-              title="No visits yet"
-              message="Add a visit to start the timeline and the graphs."
+    <Loaded from={overview}>
+      {standing => (
+        <Loaded from={timeline}>
+          {entries => (
+            <CardList
+              data={entries}
+              initialNumToRender={4}
+              renderItem={({ item }) => <TimelineRow entry={item} />}
+              onEndReached={timeline.loadMore}
+              ListHeaderComponent={
+                <Column gap={10}>
+                  <OverviewCards overview={standing} />
+                  {entries.length > 0 && <Section title="History" />}
+                </Column>
+              }
+              ListEmptyComponent={
+                <EmptyState
+                  icon="time-outline"
+                  title="No visits yet"
+                  message="Add a visit to start the timeline and the graphs."
+                />
+              }
             />
-          }
-        />
+          )}
+        </Loaded>
       )}
     </Loaded>
   );

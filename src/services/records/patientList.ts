@@ -1,25 +1,59 @@
 import { sql, type RawBuilder } from 'kysely';
+import { FAMILY_ORDER, RELATION_MEANINGS } from '../../data/relations';
 import type { Day } from '../../types/records';
-import type { ListedPatient } from '../../types/views';
+import type { FamilyMember, ListedPatient } from '../../types/views';
+import { groupBy } from '../../utils/collections';
 import { fold } from '../../utils/text';
 import type { Db } from './database';
 import { fromRow, type Tables } from './rows';
+import { listMainReadings } from './visits';
 
 const MAX_SEARCH_WORDS = 20;
 
+const GENERATIONS = Object.entries(RELATION_MEANINGS).flatMap(([label, { kin, also = [] }]) =>
+  [fold(label), ...also].map(word => sql`WHEN ${sql.lit(word)} THEN ${sql.lit(FAMILY_ORDER.indexOf(kin))}`),
+);
+
 /** True for patients whose name, ID, relation or diagnoses hold every word. `instr` has no wildcards to escape. */
-export function matchesSearch(search: string): RawBuilder<boolean> {
+function matchesSearch(search: string): RawBuilder<boolean> {
   const words = fold(search).split(/[ ,]/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
   return sql`${sql.join([sql`true`, ...words.map(word => sql`instr(searchKey, ${word})`)], sql` AND `)}`;
 }
 
-/** One page of the list, by name. */
-export async function listPatients(db: Db, search: string, offset: number, limit: number): Promise<ListedPatient[]> {
+async function listFrom(db: Db, source: RawBuilder<unknown>): Promise<ListedPatient[]> {
   const { rows } = await sql<Tables['patient'] & { lastVisit: Day | null; hasDraft: number }>`
     SELECT patient.*,
       (SELECT max(date) FROM visit WHERE patientId = patient.id AND type <> 'home') AS lastVisit,
       EXISTS (SELECT 1 FROM draft WHERE draft.id = patient.id) AS hasDraft
-    FROM patient WHERE ${matchesSearch(search)}
-    ORDER BY nameKey, id LIMIT ${limit} OFFSET ${offset}`.execute(db);
+    FROM ${source}`.execute(db);
   return rows.map(row => ({ ...fromRow('patient', row), lastVisit: row.lastVisit, hasDraft: row.hasDraft === 1 }));
+}
+
+/** One page of the list, by name. */
+export const listPatients = (db: Db, search: string, offset: number, limit: number): Promise<ListedPatient[]> =>
+  listFrom(db, sql`patient WHERE ${matchesSearch(search)} ORDER BY nameKey, id LIMIT ${limit} OFFSET ${offset}`);
+
+/**
+ * One page in the family's order: Me, each generation from its eldest, other labels, then the unlabelled by name.
+ * The unlabelled are cut short before the sort, since a clinician who switches mode may have thousands.
+ */
+export const listFamily = (db: Db, search: string, offset: number, limit: number): Promise<ListedPatient[]> =>
+  listFrom(
+    db,
+    sql`(
+      SELECT id, nameKey, dob, CASE lower(relation) ${sql.join(GENERATIONS, sql` `)} ELSE ${FAMILY_ORDER.length} END AS place
+      FROM patient WHERE relation > '' AND ${matchesSearch(search)}
+      UNION ALL SELECT * FROM (
+        SELECT id, nameKey, '', ${FAMILY_ORDER.length + 1} FROM patient WHERE ${matchesSearch(search)} AND relation IS NULL
+        ORDER BY nameKey, id LIMIT ${offset + limit})
+      ORDER BY place, dob, nameKey, id LIMIT ${limit} OFFSET ${offset}
+    ) AS page CROSS JOIN patient USING (id) ORDER BY place, page.dob, page.nameKey, id`,
+  );
+
+/** The family home's cards, in two reads however many members there are. */
+export async function listFamilyCards(db: Db, search: string, offset: number, limit: number): Promise<FamilyMember[]> {
+  const members = await listFamily(db, search, offset, limit);
+  const ids = members.map(member => member.id);
+  const readings = groupBy(await listMainReadings(db, ids), reading => reading.patientId);
+  return members.map(member => ({ ...member, readings: readings.get(member.id) ?? [] }));
 }

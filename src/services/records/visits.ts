@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { FullVisit, Procedure, Reading, Visit, VisitInput } from '../../types/records';
+import { EYES, type FullVisit, type Procedure, type Reading, type Visit, type VisitInput } from '../../types/records';
 import { dayOf, formatDay } from '../../utils/calendar';
 import { groupBy } from '../../utils/collections';
 import { checkDay } from '../../utils/dateEntry';
@@ -51,7 +51,7 @@ async function readingsWhere(db: Db, condition: RawBuilder<boolean>): Promise<Re
 export const listReadings = (db: Db, patientId: string): Promise<Reading[]> =>
   readingsWhere(db, sql`visit.patientId = ${patientId}`);
 
-/** In one read and the same order: these patients' clinic readings, and the latest of their home readings. */
+/** In one read and the same order: these patients' clinic readings, and each eye's latest home readings. */
 export const listMainReadings = (db: Db, patientIds: readonly string[]): Promise<Reading[]> =>
   readingsWhere(
     db,
@@ -60,8 +60,10 @@ export const listMainReadings = (db: Db, patientIds: readonly string[]): Promise
         CROSS JOIN visit AS clinic ON clinic.patientId = member.value AND clinic.type <> 'home'
       UNION ALL
       SELECT home.rowid FROM json_each(${JSON.stringify(patientIds)}) AS member
+        CROSS JOIN json_each(${JSON.stringify(EYES)}) AS side
         CROSS JOIN visit AS home ON home.rowid IN (
-          SELECT rowid FROM visit WHERE patientId = member.value AND type = 'home'
+          SELECT rowid FROM visit AS latest WHERE patientId = member.value AND type = 'home'
+            AND EXISTS (SELECT 1 FROM measurement WHERE visitId = latest.id AND eye = side.value)
           ORDER BY date DESC, time DESC LIMIT ${LATEST_HOME_READINGS}))`,
   );
 

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { ME } from '../../data/relations';
+import { useFamilyCards } from '../../hooks/useFamily';
+import { useAddPatient } from '../../hooks/usePatients';
+import { useOpenReviews } from '../../hooks/visits/useReviews';
+import { NoMatches, PeopleFrame } from '../patients/PeopleFrame';
+import { ComingUp } from './ComingUp';
+import { MemberCard } from './MemberCard';
+
+export function FamilyHomeScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  const cards = useFamilyCards(search);
+  const openReviews = useOpenReviews();
+  const searching = !!search.trim();
+  return (
+    <PeopleFrame search={search} onSearch={setSearch} searchHint="Search name, relation or condition">
+      {/* Both are awaited, so that the cards do not move under a finger when the reviews arrive. */}
+      <Loaded from={openReviews}>
+        {reviews => (
+          <Loaded from={cards}>
+            {members => (
+              <CardList
+                data={members}
+                initialNumToRender={4}
+                renderItem={({ item }) => <MemberCard member={item} />}
+                onEndReached={cards.loadMore}
+                ListHeaderComponent={reviews.length && !searching ? <ComingUp reviews={reviews} /> : null}
+                ListEmptyComponent={searching ? NoMatches : NoMembers}
+              />
+            )}
+          </Loaded>
+        )}
+      </Loaded>
+    </PeopleFrame>
+  );
+}
+
+function NoMembers(): ReactElement {
+  const addMember = useAddPatient();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No family members yet"
+      message="Each person gets their own records and graphs."
+    >
+      <Button label="Add yourself" icon="person-outline" onPress={() => addMember(ME)} />
+      <Button kind="secondary" label="Add a relative" icon="people-outline" onPress={addMember} />
+    </EmptyState>
+  );
+}
