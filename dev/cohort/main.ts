@@ -1,21 +1,15 @@
-import { listPatients } from '../../src/services/records/patientList';
-import { countPatients } from '../../src/services/records/patients';
-import { listReadings } from '../../src/services/records/visits';
 import { dayOf } from '../../src/utils/calendar';
 import { openScratchRecords } from '../sqlite/nodeSqlite';
+import { countCohort } from './counts';
 import { readCohortFiles } from './files';
 import { loadCohort } from './load';
 
 async function main(files: string[]): Promise<void> {
   if (!files.length) throw new Error('Usage: npm run cohort -- FILE.csv…');
   const db = await openScratchRecords();
-  await loadCohort(db, readCohortFiles(files), dayOf(new Date()));
-
-  const patients = await countPatients(db);
-  let readings = 0;
-  for (const { id } of await listPatients(db, '', 0, patients)) readings += (await listReadings(db, id)).length;
-  console.log(`patients: ${patients}`);
-  console.log(`readings: ${readings}`);
+  const today = dayOf(new Date());
+  await loadCohort(db, readCohortFiles(files), today);
+  for (const [name, count] of Object.entries(await countCohort(db, today))) console.log(`${name}: ${count}`);
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

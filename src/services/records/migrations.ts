@@ -47,6 +47,7 @@ export const MIGRATIONS: readonly string[] = [
     plan TEXT NOT NULL
   ) STRICT;
   CREATE INDEX visit_by_patient ON visit (patientId, date, type);
+  CREATE INDEX visit_by_review ON visit (nextReview, patientId) WHERE nextReview IS NOT NULL AND reviewCleared = 0;
 
   CREATE TABLE measurement (
     id TEXT PRIMARY KEY,
@@ -63,7 +64,7 @@ export const MIGRATIONS: readonly string[] = [
     iopMethod TEXT,
     CHECK (kind = 'VA' AND value BETWEEN -0.3 AND 3 OR kind = 'IOP' AND value BETWEEN 0 AND 80)
   ) STRICT;
-  CREATE INDEX measurement_by_visit ON measurement (visitId);
+  CREATE INDEX measurement_by_visit ON measurement (visitId, eye, kind, pinhole, value, corrected DESC);
   CREATE INDEX measurement_by_patient ON measurement (patientId, kind, value);
 
   CREATE TABLE symptom (
@@ -95,7 +96,7 @@ export const MIGRATIONS: readonly string[] = [
     frequency TEXT NOT NULL,
     start TEXT NOT NULL,
     stop TEXT CHECK (stop >= start),
-    nameKey TEXT NOT NULL,
+    drugKey TEXT NOT NULL,
     notes TEXT NOT NULL
   ) STRICT;
   CREATE INDEX medication_by_patient ON medication (patientId, start);
@@ -113,6 +114,7 @@ export const MIGRATIONS: readonly string[] = [
     preVisitId ${VISIT_LINK},
     postVisitId ${VISIT_LINK} CHECK (postVisitId <> preVisitId),
     typeKey TEXT NOT NULL,
+    drugKey TEXT NOT NULL,
     outcome TEXT NOT NULL
   ) STRICT;
   CREATE INDEX procedure_by_patient ON procedure (patientId, date);

@@ -6,8 +6,8 @@ type Stored<T> = { [K in keyof T]: T[K] extends boolean ? number : T[K] extends 
 
 interface SearchKeys {
   patient: 'nameKey' | 'searchKey' | 'diagnosesKey' | 'riskFactorsKey';
-  medication: 'nameKey';
-  procedure: 'typeKey';
+  medication: 'drugKey';
+  procedure: 'typeKey' | 'drugKey';
 }
 type KeysOf<K> = Record<K extends keyof SearchKeys ? SearchKeys[K] : never, string>;
 
@@ -23,6 +23,9 @@ interface Layout<K extends RecordKind> {
 
 /** Folded entries, each between line breaks, so that SQL can match a whole entry or a part of one. */
 export const listKey = (entries: readonly string[]): string => `\n${entries.map(fold).join('\n')}\n`;
+
+/** "Latanoprost (Xalatan)" answers to its generic name, to its brand, and to both together. */
+const drugKey = (name: string): string => listKey(name.match(/^([^(]+)\(([^)]+)\)\s*$/) ?? [name]);
 
 const plain = <Name extends string>(...names: Name[]): Record<Name, 'plain'> =>
   Object.fromEntries(names.map(name => [name, 'plain'])) as Record<Name, 'plain'>;
@@ -59,7 +62,7 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
   target: { fields: plain('id', 'patientId', 'eye', 'date', 'value') },
   medication: {
     fields: plain('id', 'patientId', 'name', 'rxcui', 'route', 'eye', 'dose', 'frequency', 'start', 'stop', 'notes'),
-    keys: ({ name }) => ({ nameKey: fold(name) }),
+    keys: ({ name }) => ({ drugKey: drugKey(name) }),
   },
   procedure: {
     fields: {
@@ -67,7 +70,7 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
       ...plain('preVisitId', 'postVisitId'),
       complications: 'list',
     },
-    keys: ({ type }) => ({ typeKey: fold(type) }),
+    keys: ({ type, drug }) => ({ typeKey: fold(type), drugKey: drugKey(drug) }),
   },
   drawing: {
     fields: { ...plain('id', 'patientId', 'visitId', 'template', 'eye', 'previewPath', 'date'), strokes: 'list' },
@@ -78,6 +81,9 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
 
 /** Parents come before the records that refer to them. */
 export const RECORD_KINDS = Object.keys(LAYOUTS) as RecordKind[];
+
+/** The columns that `fromRow` reads. */
+export const columnsOf = (kind: RecordKind): string[] => Object.keys(LAYOUTS[kind].fields);
 
 export function toRow<K extends RecordKind>(kind: K, record: Records[K]): Record<string, unknown> {
   const { fields, keys }: Layout<K> = LAYOUTS[kind];

@@ -1,0 +1,23 @@
+import type { Db } from '../../src/services/records/database';
+import { listPatients } from '../../src/services/records/patientList';
+import { countPatients } from '../../src/services/records/patients';
+import { summariseAudit } from '../../src/services/records/research/audit';
+import { findMatches } from '../../src/services/records/research/query';
+import { listReadings } from '../../src/services/records/visits';
+import type { Day, QueryField } from '../../src/types/records';
+
+/** What the app's own list, graph, query and audit code make of the records. */
+export async function countCohort(db: Db, today: Day): Promise<Record<string, number>> {
+  const patients = await countPatients(db);
+  let readings = 0;
+  for (const { id } of await listPatients(db, '', 0, patients)) readings += (await listReadings(db, id)).length;
+  const above = async (field: QueryField, value: string): Promise<number> =>
+    (await findMatches(db, { logic: 'AND', conditions: [{ field, op: 'gt', value }] }, today)).length;
+  return {
+    patients,
+    readings,
+    'IOP > 21': await above('iop', '21'),
+    'worse than 6/60': await above('va', '6/60'),
+    procedures: (await summariseAudit(db, { from: '1900-01-01', to: today, type: null })).count,
+  };
+}
