@@ -37,6 +37,7 @@ export const describeRegimen = (medication: Pick<Medication, 'route' | 'eye' | '
 /** "Since 3 Apr 2024", "Starts 3 Apr 2024, stops 1 May 2024" or "3 Apr 2024 to 1 May 2024". */
 export function describePeriod({ start, stop }: Period, today: Day): string {
   const status = statusOf({ start, stop }, today);
+  if (stop === start) return `${formatDay(start)} only`;
   if (stop && status === 'past') return formatRange({ from: start, to: stop });
   return `${status === 'upcoming' ? 'Starts' : 'Since'} ${formatDay(start)}${stop ? `, stops ${formatDay(stop)}` : ''}`;
 }

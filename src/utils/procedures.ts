@@ -6,9 +6,9 @@ import { perEye } from './readings';
 import { counted, dotted, fold, sameText } from './text';
 
 const DRUG_NAMES = INTRAVITREAL_DRUGS.flatMap(drug => [drug.generic, ...drug.brands]).join('|');
-// An injection elsewhere, such as sub-Tenon's or into a lid, is not part of an intravitreal course.
+// Anchored, because neither "Sub-Tenon's injection" nor "Vitrectomy with intravitreal gas" is part of a course.
 const INJECTION_WORDS = new RegExp(
-  String.raw`intra-? ?vitreal|anti-? ?vegf|^iv[ti]\b|^(?:eye )?injection$|^(?:injection (?:of )?)?(?:${DRUG_NAMES})`,
+  String.raw`^(?:eye )?injections?$|^(?:repeat |injection\W+(?:of )?)?(?:intra-? ?vitreal|anti-? ?vegf|iv[ti]\b|${DRUG_NAMES})`,
   'i',
 );
 
@@ -66,13 +66,13 @@ export const placesInCourse = (procedures: readonly Procedure[]): Map<string, st
     ),
   );
 
-const DENIALS = /^(?:no|none|nil|nill|nothing|not|without|zero|0|na|nad|uneventful|uncomplicated|routine)$/;
+const DENIALS = /^(?:no|none|nil|nill|nothing|without|zero|0|na|nad|uneventful|uncomplicated|routine)$/;
 const FILLERS =
-  /^(?:complications?|comps?|issues?|problems?|adverse|events?|(?:intra|post|peri)?(?:op|operative(?:ly)?)?|known|noted?|recorded|reported|seen|observed|applicable|significant|surgery|procedure|case|of|to|report|date|so|far|yet|at|all)$/;
+  /^(?:complications?|comps?|issues?|problems?|adverse|events?|(?:intra|post|peri)?(?:op|operative(?:ly)?)?|known|noted?|recorded|reported|seen|observed|significant|surgery|procedure|case|of|to|report|date|so|far|yet|at|all)$/;
 
 function saysNone(entry: string): boolean {
   const words = fold(entry)
-    .replace(/\bn ?[/.] ?a\b/, 'na')
+    .replace(/\bn ?[/.] ?a\b|\bnot (?:applicable|recorded|known)/, 'na')
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
   const rest = words.filter(word => !DENIALS.test(word));

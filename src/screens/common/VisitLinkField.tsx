@@ -46,10 +46,9 @@ export function VisitLinkField({ name, label = 'Linked visit', patientId, eye, .
   const [shownCount, setShownCount] = useState(0);
 
   const detailOf = (visit: FullVisit): string =>
-    dotted(
-      day.ok && describeDistance(visit, day.value),
-      eye && `${EYE_NAMES[eye]}: ${describeEyeAt(visit, eye, unit)}`,
-    );
+    [day.ok && describeDistance(visit, day.value), eye && `${EYE_NAMES[eye]}: ${describeEyeAt(visit, eye, unit)}`]
+      .filter(Boolean)
+      .join('\n');
   const linked = visits.data?.find(({ id }) => id === (rest.suggestedId ?? value));
   const title = linked ? visitTitle(linked) : visits.data ? NO_LINK : 'Choose a visit';
   const detail = linked ? detailOf(linked) : '';

@@ -57,6 +57,7 @@ function MedicationForm({ title, subject }: { title: string; subject: SubjectAmo
       <DrugField replacedName={replaced?.name} />
       <ChoiceField name="route" label="Route" names={ROUTE_NAMES} />
       {form.formik.values.route === 'ocular' && <ChoiceField name="eye" label="Eye" names={EYE_NAMES} />}
+      <DateField future name="start" label="Start date" />
       <TextField name="dose" label="Dose" placeholder="As on the label" autoCapitalize="none" />
       <SuggestField
         name="frequency"
@@ -64,7 +65,6 @@ function MedicationForm({ title, subject }: { title: string; subject: SubjectAmo
         placeholder="Choose, or use your own words"
         options={FREQUENCIES}
       />
-      <DateField future name="start" label="Start date" />
       <DateField
         future
         name="stop"

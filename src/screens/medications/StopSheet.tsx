@@ -24,7 +24,7 @@ export function StopSheet({ medication, onClose }: { medication: Medication; onC
       ) : (
         <Notice message="It stays in the history and on the graphs." />
       )}
-      <Button label="Stop" busy={formik.isSubmitting} onPress={() => saveAndLeave(onClose)} />
+      <Button label="Stop medication" busy={formik.isSubmitting} onPress={() => saveAndLeave(onClose)} />
     </Sheet>
   );
 }

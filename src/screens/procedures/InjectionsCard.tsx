@@ -32,9 +32,8 @@ export function InjectionsCard({
           return (
             <>
               <Text variant="heading">{counted(course.count, 'injection')}</Text>
-              <Text variant="label">Last {formatFromToday(course.last, today)}</Text>
-              {course.lastDrug ? <Text variant="caption">{course.lastDrug}</Text> : null}
-              <Text variant="caption">First in {formatMonth(course.first)}</Text>
+              <Text variant="label">Last: {formatFromToday(course.last, today)}</Text>
+              <Text variant="caption">First: {formatMonth(course.first)}</Text>
               <Button
                 compact
                 label="Same again"
@@ -42,6 +41,11 @@ export function InjectionsCard({
                 onPress={() => navigate('ProcedureForm', { patientId, repeatOf: course.lastId })}
                 style={styles.again}
               />
+              {course.lastDrug ? (
+                <Text variant="caption" style={styles.drug}>
+                  {course.lastDrug}
+                </Text>
+              ) : null}
             </>
           );
         }}
@@ -50,4 +54,4 @@ export function InjectionsCard({
   );
 }
 
-const styles = StyleSheet.create({ again: { marginTop: 8 } });
+const styles = StyleSheet.create({ again: { marginTop: 8 }, drug: { textAlign: 'center' } });
