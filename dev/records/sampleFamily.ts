@@ -57,8 +57,8 @@ async function addMother(db: Db, ago: WeeksAgo): Promise<string> {
       [96, '6/12', '6/7.5', 20, 16],
       [70, '6/12', '6/6', 23, 17],
       [52, '6/18', '6/7.5', 19, 17],
-      [30, '6/15', '6/7.5', 18, 15],
-      [9, '6/9.5', '6/7.5', 15, 16],
+      [30, '6/19', '6/7.5', 18, 15],
+      [9, '6/12', '6/7.5', 15, 16],
     ],
     { fundus: 'Cup-to-disc ratio 0.7 right, 0.5 left', plan: 'Same drops. Field test next time.', nextReview: ago(-8) },
   );
@@ -66,7 +66,7 @@ async function addMother(db: Db, ago: WeeksAgo): Promise<string> {
     aVisit({
       patientId,
       type: 'home',
-      date: ago(7 - index),
+      date: ago(18 - 3 * index - 1),
       time: index % 2 ? '19:30' : '07:15',
       measurements: [aPressure('OD', value, 'iCare'), aPressure('OS', 30 - value, 'iCare')],
     }),

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER } from '../theme/scales';
 import { themed } from '../theme/themed';
+import { useIsTight } from '../theme/tight';
 import { useTextScale } from '../theme/typeface';
 import { RoundButton } from './Button';
 import { Column, Row } from './layout';
@@ -15,7 +16,7 @@ export interface BarProps {
 }
 
 // Below this the actions move to a line of their own.
-const TITLE_MIN_WIDTH = 100;
+const TITLE_MIN_WIDTH = 80;
 
 /** The solid bar of a pushed screen. */
 export function AppBar({ title, subtitle, actions, onBack }: BarProps & { onBack: () => void }): ReactElement {
@@ -32,7 +33,7 @@ export function AppBar({ title, subtitle, actions, onBack }: BarProps & { onBack
           </Text>
         ) : null}
       </Column>
-      {actions}
+      <Row gap={0}>{actions}</Row>
     </Row>
   );
 }
@@ -42,7 +43,7 @@ export function TitleBar({ title, subtitle, actions }: BarProps): ReactElement {
   return (
     <Row style={[useStyles().title, { paddingTop: useSafeAreaInsets().top + 16 }]}>
       <Column fill gap={0}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={useIsTight() ? 'figure' : 'title'}>
           {title}
         </Text>
         {subtitle ? <Text variant="quiet">{subtitle}</Text> : null}

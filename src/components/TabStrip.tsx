@@ -22,7 +22,7 @@ export function TabStrip({ label, tabs }: Props): ReactElement {
   return (
     <View style={COLUMN} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <ScrollView ref={scroll} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
-        <Row role="tablist" aria-label={label} gap={6}>
+        <Row role="tablist" aria-label={label} gap={9}>
           {tabs.map(({ id, ...tab }) => (
             <Chip
               key={id}

@@ -17,6 +17,12 @@ export interface Holding {
   earliest: Day | null;
 }
 
+export interface TimelineFilter {
+  patientId: string;
+  /** Daily home readings would bury everything else, so they can be left out. */
+  withHome: boolean;
+}
+
 /** One row of the Timeline. */
 export type TimelineEntry = {
   [Kind in DatedKind]: { id: string; kind: Kind; record: Kind extends 'visit' ? FullVisit : Records[Kind] };

@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { ME } from '../../data/relations';
 import { useFamilyCards } from '../../hooks/useFamily';
 import { useAddPatient } from '../../hooks/usePatients';
 import { useOpenReviews } from '../../hooks/visits/useReviews';
+import { BackupReminder } from '../backup/BackupReminder';
 import { NoMatches, PeopleFrame } from '../patients/PeopleFrame';
 import { ComingUp } from './ComingUp';
 import { MemberCard } from './MemberCard';
@@ -17,7 +19,7 @@ export function FamilyHomeScreen(): ReactElement {
   const openReviews = useOpenReviews();
   const searching = !!search.trim();
   return (
-    <PeopleFrame search={search} onSearch={setSearch} searchHint="Search name, relation or condition">
+    <PeopleFrame search={search} onSearch={setSearch} searchHint="Name, relation or condition">
       {/* Both are awaited, so that the cards do not move under a finger when the reviews arrive. */}
       <Loaded from={openReviews}>
         {reviews => (
@@ -28,7 +30,12 @@ export function FamilyHomeScreen(): ReactElement {
                 initialNumToRender={4}
                 renderItem={({ item }) => <MemberCard member={item} />}
                 onEndReached={cards.loadMore}
-                ListHeaderComponent={reviews.length && !searching ? <ComingUp reviews={reviews} /> : null}
+                ListHeaderComponent={
+                  <Column>
+                    <BackupReminder />
+                    {reviews.length > 0 && !searching && <ComingUp reviews={reviews} />}
+                  </Column>
+                }
                 ListEmptyComponent={searching ? NoMatches : NoMembers}
               />
             )}

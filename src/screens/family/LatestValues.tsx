@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { EyeColumns } from '../../components/EyeColumns';
-import { Column } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { ReadingValue } from '../../components/ReadingValue';
 import { Text } from '../../components/Text';
 import { useAcuityUnit } from '../../hooks/usePreferences';
@@ -17,7 +18,7 @@ export function LatestValues({ readings }: { readings: Reading[] }): ReactElemen
     const values = latestValues(readings, eye);
     if (!values.length) return <Text variant="caption">Not measured</Text>;
     return values.map(reading => (
-      <Column key={reading.kind} gap={0}>
+      <Row key={reading.kind} wrap gap={0} style={styles.dated}>
         <ReadingValue reading={reading} unit={unit} />
         <Text variant="caption">
           {dotted(
@@ -26,8 +27,10 @@ export function LatestValues({ readings }: { readings: Reading[] }): ReactElemen
             reading.kind === 'VA' && !reading.corrected && methodOf(reading),
           )}
         </Text>
-      </Column>
+      </Row>
     ));
   }
   return <EyeColumns gap={4}>{valuesOf}</EyeColumns>;
 }
+
+const styles = StyleSheet.create({ dated: { columnGap: 5 } });

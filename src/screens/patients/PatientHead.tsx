@@ -10,37 +10,47 @@ import { useShownPatient } from '../../context/shownPatient';
 import { useToday } from '../../hooks/useToday';
 import { COLUMN, GUTTER } from '../../theme/scales';
 import { themed } from '../../theme/themed';
-import { useTextScale } from '../../theme/typeface';
+import { useIsTight } from '../../theme/tight';
 import { allergyText, hasAllergy, personFacts } from '../../utils/person';
 
-/** Who this is, and their allergies, above every tab. */
+const ONE_LINE_CHARS = 16;
+
+/** Who this is, above every tab. Allergies come first, so that they stay in view when the rest has to scroll. */
 export function PatientHead(): ReactElement {
   const styles = useStyles();
   const patient = useShownPatient();
   const today = useToday();
-  const textScale = useTextScale();
+  const tight = useIsTight();
   const { navigate } = useNavigation();
+  const addVisit = { label: 'Add visit', onPress: () => navigate('VisitForm', { patientId: patient.id }) };
   const allergic = hasAllergy(patient.allergies);
   return (
     <View style={styles.band}>
       <ScrollView key={patient.id} tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
-        <Row wrap gap={10}>
-          <Avatar name={patient.name} />
-          <Column fill gap={0} style={{ minWidth: 110 * textScale }}>
-            <Text role="heading" aria-level={2} variant="figure">
+        <Row gap={10}>
+          {!tight && <Avatar name={patient.name} />}
+          <Column fill gap={0}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant={tight || patient.name.length > ONE_LINE_CHARS ? 'name' : 'figure'}
+              numberOfLines={3}
+            >
               {patient.name}
             </Text>
-            <Text variant="caption">{personFacts(patient, today)}</Text>
+            <Text variant="caption" numberOfLines={2}>
+              {personFacts(patient, today)}
+            </Text>
           </Column>
-          <Button compact label="Add visit" onPress={() => navigate('VisitForm', { patientId: patient.id })} />
+          {tight ? <RoundButton kind="primary" icon="add" {...addVisit} /> : <Button compact {...addVisit} />}
         </Row>
         <Row wrap gap={6}>
-          {patient.relation ? <Pill mood="solid" label={patient.relation} /> : null}
           <Pill
             mood={allergic ? 'alert' : 'neutral'}
             icon={allergic ? 'warning' : undefined}
             label={`Allergies: ${allergyText(patient.allergies)}`}
           />
+          {patient.relation ? <Pill mood="solid" label={patient.relation} /> : null}
           {patient.diagnoses.map(diagnosis => (
             <Pill key={diagnosis} mood="onWash" label={diagnosis} />
           ))}

@@ -4,6 +4,7 @@ import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { useAddPatient, usePatientList } from '../../hooks/usePatients';
+import { BackupReminder } from '../backup/BackupReminder';
 import { NoMatches, PeopleFrame } from './PeopleFrame';
 import { PatientRow } from './PatientRow';
 
@@ -19,13 +20,14 @@ export function PatientListScreen(): ReactElement {
     </EmptyState>
   );
   return (
-    <PeopleFrame search={search} onSearch={setSearch} searchHint="Search name, ID or diagnosis">
+    <PeopleFrame search={search} onSearch={setSearch} searchHint="Name, ID or diagnosis">
       <Loaded from={list}>
         {patients => (
           <CardList
             data={patients}
             renderItem={({ item }) => <PatientRow patient={item} />}
             onEndReached={list.loadMore}
+            ListHeaderComponent={BackupReminder}
             ListEmptyComponent={empty}
           />
         )}

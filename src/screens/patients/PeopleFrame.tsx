@@ -36,4 +36,4 @@ export function NoMatches(): ReactElement {
   return <EmptyState icon="search-outline" title="No matches" message="Check the spelling, or try fewer words." />;
 }
 
-const styles = StyleSheet.create({ search: { ...COLUMN, gap: 8, paddingHorizontal: GUTTER.list, paddingBottom: 4 } });
+const styles = StyleSheet.create({ search: { ...COLUMN, paddingHorizontal: GUTTER.list, paddingBottom: 2 } });

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RecordCard } from '../../components/RecordCard';
 import type { Target } from '../../types/records';
 import type { TimelineEntry } from '../../types/views';
 import { formatDay } from '../../utils/calendar';
 import { describePressure } from '../../utils/pressure';
+import { DrawingCard } from '../drawings/DrawingCard';
 import { MedicationCard } from '../medications/MedicationCard';
 import { NoteCard } from '../notes/NoteCard';
 import { ProcedureCard } from '../procedures/ProcedureCard';
 import { VisitCard } from './VisitCard';
 
-export const TimelineRow = memo(function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
+export const TimelineRow = memo(function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
   switch (entry.kind) {
     case 'visit':
       return <VisitCard visit={entry.record} />;
@@ -20,6 +21,8 @@ export const TimelineRow = memo(function TimelineRow({ entry }: { entry: Timelin
       return <MedicationCard medication={entry.record} />;
     case 'procedure':
       return <ProcedureCard procedure={entry.record} />;
+    case 'drawing':
+      return <DrawingCard drawing={entry.record} />;
     case 'annotation':
       return <NoteCard note={entry.record} />;
   }

@@ -62,6 +62,7 @@ const useStyles = themed(({ card, page, line, OD, OS }) => ({
   key: {
     flexGrow: 1,
     minWidth: '15%',
+    paddingHorizontal: 2,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

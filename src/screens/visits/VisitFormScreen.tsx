@@ -62,7 +62,7 @@ function VisitForm({
       dock={<ReadingPad pad={pad} />}
       beside={
         !isStored && (
-          <Button kind="secondary" label="Save and add another" onPress={() => form.saveAndLeave(onAnother)} />
+          <Button compact kind="quiet" label="Save and add another" onPress={() => form.saveAndLeave(onAnother)} />
         )
       }
       remove={isStored ? { label: 'Delete visit', onPress: deleteVisit } : null}

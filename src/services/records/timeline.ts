@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
-import type { DatedKind, TimelineEntry } from '../../types/views';
+import type { DatedKind, TimelineEntry, TimelineFilter } from '../../types/views';
 import { groupBy } from '../../utils/collections';
 import type { Db } from './database';
 import { DATED_BY, getRecords } from './store';
 import { getVisits } from './visits';
 
 /** One page of all that a patient has, newest first. */
-export async function listTimeline(db: Db, patientId: string, offset: number, limit: number): Promise<TimelineEntry[]> {
+export async function listTimeline(
+  db: Db,
+  { patientId, withHome }: TimelineFilter,
+  offset: number,
+  limit: number,
+): Promise<TimelineEntry[]> {
   const selects = Object.entries(DATED_BY).map(
     ([kind, column]) => sql`
       SELECT ${kind} AS kind, id, ${sql.id(column)} AS day, ${kind === 'visit' ? sql`time` : null} AS time, rowid AS added
-      FROM ${sql.id(kind)} WHERE patientId = ${patientId}`,
+      FROM ${sql.id(kind)} WHERE patientId = ${patientId} ${kind === 'visit' && !withHome ? sql`AND type <> 'home'` : sql``}`,
   );
   const { rows } = await sql<{ kind: DatedKind; id: string }>`
     ${sql.join(selects, sql` UNION ALL `)}

@@ -58,7 +58,9 @@ test('home readings are all kept in order of time, and are not the last visit', 
   await atHome('2024-05-01', '19:00', aPressure('OD', 14));
   await atHome('2024-05-01', '07:00', aPressure('OD', 21));
   expect((await listReadings(db, patientId)).map(reading => reading.value)).toEqual([21, 14]);
-  expect((await listTimeline(db, patientId, 0, 30)).map(entry => entry.record.time)).toEqual(['19:00', '07:00', null]);
+  const times = async withHome =>
+    (await listTimeline(db, { patientId, withHome }, 0, 30)).map(entry => entry.record.time);
+  expect([await times(true), await times(false)]).toEqual([['19:00', '07:00', null], [null]]);
   expect(await listPatients(db, '', 0, 30)).toMatchObject([{ lastVisit: '2024-04-03' }]);
 });
 
