@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { Button, RoundButton } from '../../components/Button';
 import { Column, Row } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
