@@ -8,14 +8,15 @@ import { Chart } from '../charts/Chart';
 import { Thumbnail } from '../drawing/Thumbnail';
 import { Text } from '../Text';
 import { FactLine, Figures, ReportHead } from './ReportParts';
-import { GridHead, GridRow, StackedRow } from './TableRows';
+import { GridHead, GridRow, ProseRow, StackedRow } from './TableRows';
 
 /** What fits across a phone at the usual text size, with room for slightly larger text. */
 const COLUMNS_ACROSS = 3.6;
 
-function tableLines({ columns, rows }: ReportTable, textScale: number): ReactElement[] {
+function tableLines({ columns, rows, selfEvident }: ReportTable, textScale: number): ReactElement[] {
   const fits = columns.length * textScale <= COLUMNS_ACROSS;
-  const TableRow = fits ? GridRow : StackedRow;
+  const NarrowRow = selfEvident ? ProseRow : StackedRow;
+  const TableRow = fits ? GridRow : NarrowRow;
   const lines = rows.map((cells, index) => <TableRow key={index} columns={columns} cells={cells} />);
   return fits && rows.length ? [<GridHead key="head" columns={columns} />, ...lines] : lines;
 }

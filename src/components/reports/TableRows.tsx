@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themed } from '../../theme/themed';
 import type { ReportCell, ReportColumn } from '../../utils/reports/model';
+import { dotted } from '../../utils/text';
 import { EyeLabel } from '../EyeLabel';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
@@ -11,7 +12,7 @@ interface RowProps {
   cells: ReportCell[];
 }
 
-const spoken = (cell: ReportCell = ''): string =>
+const inWords = (cell: ReportCell = ''): string =>
   typeof cell === 'string' ? cell : cell.map(({ text, note = '' }) => `${text} ${note}`.trim()).join(', ');
 
 export function GridHead({ columns }: Pick<RowProps, 'columns'>): ReactElement {
@@ -29,14 +30,12 @@ export function GridHead({ columns }: Pick<RowProps, 'columns'>): ReactElement {
 /** A row under `GridHead`. It is spoken with its headings, so that no value is heard without its eye. */
 export function GridRow({ columns, cells }: RowProps): ReactElement {
   const styles = useStyles();
-  const name = columns.map(({ label }, index) => `${label} ${spoken(cells[index])}`.trim()).join('; ');
+  const name = columns.map(({ label }, index) => `${label} ${inWords(cells[index])}`.trim()).join('; ');
   return (
     <Row accessible role="group" aria-label={name} style={[styles.row, styles.grid]}>
       {cells.map((cell, index) => (
-        <Column key={index} fill>
-          <Text variant="quiet" tone="text">
-            <CellText cell={cell} between={'\n'} />
-          </Text>
+        <Column key={index} fill gap={2}>
+          <Cell cell={cell} />
         </Column>
       ))}
     </Row>
@@ -48,34 +47,52 @@ export function StackedRow({ columns, cells: [first = '', ...rest] }: RowProps):
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
-      <Text variant="strong">
-        <CellText cell={first} between=", " />
-      </Text>
-      <Row wrap style={styles.flow}>
+      <Cell strong cell={first} />
+      <View style={[styles.phrase, styles.pairs]}>
         {columns.slice(1).map(({ label, eye }, index) =>
           rest[index]?.length ? (
-            <Text key={index} variant="quiet" tone="text" style={styles.pair}>
-              <Text variant="quiet" tone={eye}>{`${label}: `}</Text>
-              <CellText cell={rest[index]} between=", " />
-            </Text>
+            <View key={index} style={styles.phrase}>
+              <Text variant="quiet" tone={eye}>{`${label}:`}</Text>
+              <Cell cell={rest[index]} />
+            </View>
           ) : null,
         )}
-      </Row>
+      </View>
     </View>
   );
 }
 
-function CellText({ cell, between }: { cell: ReportCell; between: string }): string | ReactElement[] {
+/** The same without the headings: "Timolol", then "Both eyes · 1 drop". */
+export function ProseRow({ cells: [first = '', ...rest] }: RowProps): ReactElement {
+  return (
+    <View accessible style={useStyles().row}>
+      <Cell strong cell={first} />
+      <Text>{dotted(...rest.map(inWords))}</Text>
+    </View>
+  );
+}
+
+/** A remark wraps as a whole, so that the day of a date is never left beside a pressure. */
+function Cell({ cell, strong }: { cell: ReportCell; strong?: boolean }): ReactElement | ReactElement[] {
   const styles = useStyles();
-  if (typeof cell === 'string') return cell;
+  if (typeof cell === 'string') {
+    return (
+      <Text variant={strong ? 'strong' : 'quiet'} tone="text" style={styles.words}>
+        {cell}
+      </Text>
+    );
+  }
   return cell.map(({ text, note, amber }, index) => (
-    <Text key={index} variant="quiet">
-      {index > 0 && between}
-      <Text variant="strong" tone={amber ? 'amber' : 'text'} style={amber && styles.amber}>
+    <View key={index} style={styles.phrase}>
+      <Text variant="strong" tone={amber ? 'amber' : 'text'} style={[styles.words, amber && styles.amber]}>
         {text}
       </Text>
-      {note ? ` ${note}` : null}
-    </Text>
+      {note ? (
+        <Text variant="quiet" style={styles.words}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
   ));
 }
 
@@ -83,7 +100,8 @@ const useStyles = themed(({ line, amberWash }) => ({
   head: { paddingVertical: 4 },
   row: { paddingVertical: 7, borderTopWidth: 1, borderTopColor: line },
   grid: { alignItems: 'flex-start' },
-  flow: { columnGap: 14, rowGap: 0 },
-  pair: { maxWidth: '100%' },
+  pairs: { columnGap: 14 },
+  phrase: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4, maxWidth: '100%' },
+  words: { maxWidth: '100%' },
   amber: { backgroundColor: amberWash },
 }));

@@ -1,14 +1,15 @@
 import { FormikProvider } from 'formik';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type Svg from 'react-native-svg';
 import { Button, RoundButton } from '../../components/Button';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Choice } from '../../components/Choice';
 import { DrawingCanvas } from '../../components/drawing/DrawingCanvas';
 import { captureSheet } from '../../components/drawing/DrawingSheet';
 import { DrawingTools, FIRST_TOOL } from '../../components/drawing/DrawingTools';
 import { DateField } from '../../components/form/DateField';
-import { Column, Row } from '../../components/layout';
+import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';
@@ -18,7 +19,10 @@ import { useSubject, type Subject } from '../../hooks/usePatientRecords';
 import type { StackProps } from '../../navigation/routes';
 import { COLUMN, GUTTER, RADIUS } from '../../theme/scales';
 import { themed } from '../../theme/themed';
+import { useTextScale } from '../../theme/typeface';
 import type { Drawing } from '../../types/records';
+import { formatDay } from '../../utils/calendar';
+import { deviceCalendar, parseDay } from '../../utils/dateEntry';
 import { DRAWING_DATE } from '../../utils/drawing/drawingForm';
 import { personLabel } from '../../utils/person';
 import { perEye } from '../../utils/readings';
@@ -27,6 +31,8 @@ import { PushedScreen } from '../common/frames';
 import { VisitLinkField } from '../common/VisitLinkField';
 
 const ONE_EYE = perEye(eye => EYE_NAMES[eye]);
+/** Under these, at the usual text size, the controls give up room so that the canvas keeps enough. */
+const ROOMY = { width: 240, height: 700 };
 
 export function DrawingEditorScreen({ route, navigation }: StackProps<'DrawingEditor'>): ReactElement {
   // A stroke to the right would otherwise be taken for the back gesture.
@@ -47,8 +53,13 @@ function Editor({ title, subject }: { title: string; subject: Subject<Drawing> }
   const [tool, setTool] = useState(FIRST_TOOL);
   const [side, setSide] = useState(0);
   const [dating, setDating] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const [narrow, short] = [width < ROOMY.width * textScale, height < ROOMY.height * textScale];
   const { values, errors, submitCount, isSubmitting, setFieldValue } = form.formik;
   const { template, eye } = values;
+  const day = parseDay(values.date, deviceCalendar());
+  const dated = day.ok ? formatDay(day.value) : 'No date';
   const problem = (submitCount > 0 && (errors.eye ?? errors.date ?? errors.ink)) || form.failure;
 
   return (
@@ -58,10 +69,18 @@ function Editor({ title, subject }: { title: string; subject: Subject<Drawing> }
         subtitle={personLabel(subject.patient)}
         actions={remove && <RoundButton kind="onBar" icon="trash-outline" label="Delete drawing" onPress={remove} />}
       >
-        <Column fill gap={0} style={styles.desk}>
-          <Choice scroll label="Eye" names={ONE_EYE} value={eye} onChange={next => setFieldValue('eye', next)} />
+        <Column fill gap={0} style={[styles.desk, narrow && styles.narrowDesk]}>
+          <ChipGroup scroll={short} label="Eye and date">
+            <Choice label="Eye" names={ONE_EYE} value={eye} onChange={next => setFieldValue('eye', next)} />
+            <Chip
+              icon="calendar-outline"
+              label={dated}
+              spoken={`Date and visit: ${dated}`}
+              onPress={() => setDating(true)}
+            />
+          </ChipGroup>
           <Choice
-            scroll
+            scroll={short}
             label="Template"
             names={TEMPLATE_NAMES}
             value={template}
@@ -79,16 +98,7 @@ function Editor({ title, subject }: { title: string; subject: Subject<Drawing> }
         </Column>
         <Footer>
           {problem ? <Notice mood="alert" message={problem} /> : null}
-          <Row wrap>
-            <Button
-              kind="secondary"
-              icon="calendar-outline"
-              label="Details"
-              spoken="Details: date and visit"
-              onPress={() => setDating(true)}
-            />
-            <Button grow label="Save" busy={isSubmitting} onPress={form.saveAndLeave} />
-          </Row>
+          <Button label="Save" busy={isSubmitting} onPress={form.saveAndLeave} />
         </Footer>
         {dating && (
           <Sheet title="Date and visit" onClose={() => setDating(false)}>
@@ -104,6 +114,7 @@ function Editor({ title, subject }: { title: string; subject: Subject<Drawing> }
 
 const useStyles = themed(({ line }) => ({
   desk: { ...COLUMN, paddingHorizontal: GUTTER.form, paddingVertical: 6 },
+  narrowDesk: { paddingHorizontal: 4 },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginVertical: 6 },
   paper: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: line, overflow: 'hidden' },
 }));

@@ -10,7 +10,7 @@ export function ReportScreen({ route: { params } }: StackProps<'Report'>): React
   const { data: patient } = usePatient(params.patientId);
   return (
     <PushedScreen
-      title={params.kind === 'summary' ? 'Summary for the doctor' : 'Report preview'}
+      title={params.kind === 'summary' ? 'Summary' : 'Report preview'}
       subtitle={patient?.id === params.patientId ? personLabel(patient) : undefined}
     >
       <ReportPreview from={useReport(params)} />

@@ -3,9 +3,13 @@ import { reportHtml } from '../reports/reportHtml';
 import { devicePaper } from './paper';
 import type { Printer } from './printerContract';
 
+const FRAME_ID = 'printed-report';
+
 /** expo-print would print the app's own page here, so the report gets an unseen frame for as long as it takes. */
 async function print(report: Report): Promise<void> {
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = reportHtml(report, devicePaper());
   await new Promise(loaded => {

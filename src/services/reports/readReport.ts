@@ -5,22 +5,15 @@ import { Refusal } from '../../utils/parsed';
 import type { Report } from '../../utils/reports/model';
 import { procedureReport, visitReport } from '../../utils/reports/recordReports';
 import { summaryReport } from '../../utils/reports/summary';
+import { readChartRecords } from '../records/chartRecords';
 import type { Db } from '../records/database';
 import { requirePatient } from '../records/patients';
 import { fromRow } from '../records/rows';
-import { listRecords } from '../records/store';
-import { getVisit, getVisits, listReadings } from '../records/visits';
+import { getVisit, getVisits } from '../records/visits';
 
 export async function readReport(db: Db, wanted: StackRoutes['Report'], unit: AcuityUnit, today: Day): Promise<Report> {
   const { patientId } = wanted;
-  const [patient, readings, medications, procedures, targets] = await Promise.all([
-    requirePatient(db, patientId),
-    listReadings(db, patientId),
-    listRecords(db, 'medication', patientId),
-    listRecords(db, 'procedure', patientId),
-    listRecords(db, 'target', patientId),
-  ]);
-  const records = { readings, medications, procedures, targets };
+  const [patient, records] = await Promise.all([requirePatient(db, patientId), readChartRecords(db, patientId)]);
   const sources = { patient, records, unit, today };
   if (wanted.kind === 'summary') return summaryReport(sources);
 

@@ -22,15 +22,16 @@ h1 { font-size: 21px; font-weight: 800; line-height: 1.2; }
 h2, .kind { color: ${accent}; font-size: 12.5px; font-weight: 800; }
 h2 { margin-bottom: 2px; break-after: avoid; }
 .kind { float: right; margin: 7px 0 0 16px; }
-section { margin-top: 9px; }
-.pair { display: flex; gap: 18px; break-inside: avoid; }
-.pair section { flex: 1; min-width: 0; }
+section { clear: both; padding-top: 9px; }
+.left, .right { width: 48.8%; break-inside: avoid; }
+.left { float: left; clear: left; }
+.right { float: right; clear: right; }
 .note, small, dt, th, footer { color: ${quiet}; }
 .note, small, th, footer { font-size: 10px; }
 .note { margin-top: 2px; break-before: avoid; }
 h2 + .note { font-size: inherit; }
 dd, td { white-space: pre-wrap; }
-.fact { display: flex; gap: 8px; padding: 2px 0; }
+.fact { display: flex; gap: 8px; padding: 1.5px 0; }
 .fact dt { flex: 0 0 110px; }
 .alert { border-radius: 4px; background: ${alertWash}; }
 .alert dt, .alert dd { color: ${alert}; font-weight: 700; }
@@ -41,14 +42,16 @@ dd, td { white-space: pre-wrap; }
 .figures small { display: block; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
-th, td { padding: 2px 8px 2px 0; border-bottom: 1px solid ${line}; text-align: left; vertical-align: baseline; }
+th, td { padding: 1.5px 6px 1.5px 0; border-bottom: 1px solid ${line}; text-align: left; vertical-align: baseline; }
 th { border-bottom-color: ${quiet}; overflow-wrap: normal; }
+th h2 { margin: 0; white-space: nowrap; }
+td small { display: inline-block; }
 td.brief { white-space: nowrap; }
-td.long { min-width: 96px; }
+td.long { min-width: 92px; }
 .OD { color: ${OD}; }
 .OS { color: ${OS}; }
-.amber { padding: 0 3px; border-radius: 3px; background: ${amberWash}; color: ${amber}; }
+.amber { padding: 0 2px; margin: 0 -2px; border-radius: 3px; background: ${amberWash}; color: ${amber}; }
 figure { break-inside: avoid; }
 svg { display: block; width: 100%; height: auto; }
-.drawings svg { display: inline-block; width: 32%; margin-right: 1%; border: 1px solid ${line}; }
-footer { margin-top: 10px; padding-top: 4px; border-top: 1px solid ${line}; break-before: avoid; }`;
+.drawings svg { display: inline-block; width: 30%; margin-right: 1%; border: 1px solid ${line}; }
+footer { clear: both; padding-top: 10px; }`;

@@ -19,7 +19,7 @@ import { sceneSvg } from './sceneSvg';
 const BRIEF_CELL_CHARS = 12;
 /** Wider than the page, so that a chart's lettering shrinks to the size of small print. */
 const CHART_WIDTH = 880;
-const PLOT_HEIGHT = { half: 150, whole: 200 };
+const PLOT_HEIGHT = { half: 140, whole: 200 };
 
 const element = (tag: string, html: string[], className?: string | false): string =>
   `<${tag}${className ? ` class="${className}"` : ''}>${html.join('')}</${tag}>`;
@@ -42,9 +42,13 @@ function cellHtml(cell: ReportCell): string {
   return words('td', cell, cell.length > BRIEF_CELL_CHARS ? 'long' : 'brief') || element('td', []);
 }
 
-function tableHtml({ columns, rows }: ReportTable): string {
+const titleIsInCorner = ({ columns, rows }: ReportTable): boolean => rows.length > 0 && !columns[0]?.label;
+
+function tableHtml({ columns, rows }: ReportTable, title?: string): string {
   if (!rows.length) return '';
-  const headings = columns.map(({ label, eye }) => element('th', [words('span', label, eye)]));
+  const headings = columns.map(({ label, eye }, index) =>
+    element('th', [label || index ? words('span', label, eye) : words('h2', title)]),
+  );
   const lines = rows.map(cells => element('tr', cells.map(cellHtml)));
   const widths = columns.map(({ percent }) => (percent ? `<col style="width: ${percent}%">` : '<col>'));
   return element('table', [...widths, element('thead', [element('tr', headings)]), element('tbody', lines)]);
@@ -65,7 +69,7 @@ function contentHtml(block: ReportBlock): string {
     case 'figures':
       return element('div', block.figures.map(figureHtml), 'figures');
     case 'table':
-      return tableHtml(block);
+      return tableHtml(block, block.title);
     case 'chart':
       return chartHtml(block.chart, block.half);
     case 'drawings':
@@ -73,14 +77,19 @@ function contentHtml(block: ReportBlock): string {
   }
 }
 
-const blockHtml = (block: ReportBlock): string =>
-  element('section', [words('h2', block.title), contentHtml(block), words('p', block.note, 'note')]);
+function blockHtml(block: ReportBlock, className?: string): string {
+  const title = block.kind === 'table' && titleIsInCorner(block) ? '' : words('h2', block.title);
+  return element('section', [title, contentHtml(block), words('p', block.note, 'note')], className);
+}
 
-function blocksHtml([first, ...rest]: ReportBlock[]): string {
-  if (!first) return '';
-  const [second, ...after] = rest;
-  if (!first.half || !second?.half) return blockHtml(first) + blocksHtml(rest);
-  return element('div', [blockHtml(first), blockHtml(second)], 'pair') + blocksHtml(after);
+function blocksHtml(blocks: ReportBlock[]): string {
+  let halves = 0;
+  const sections = blocks.map((block, index) => {
+    halves = block.half ? halves + 1 : 0;
+    const alone = halves === 1 && !blocks[index + 1]?.half;
+    return halves && !alone ? blockHtml(block, halves % 2 ? 'left' : 'right') : blockHtml(block);
+  });
+  return sections.join('');
 }
 
 /** A whole page that needs nothing else. Its policy forbids scripts and every request. */

@@ -14,6 +14,7 @@ export interface ReportValue {
 export type ReportCell = string | ReportValue[];
 
 export interface ReportColumn {
+  /** The first may be blank. On paper the table's title then stands there, which saves a line. */
   label: string;
   /** Gives the heading that eye's colour. */
   eye?: Eye;
@@ -37,13 +38,15 @@ export interface ReportFigure {
 export interface ReportTable {
   columns: ReportColumn[];
   rows: ReportCell[][];
+  /** The cells make sense without their headings, so a screen too narrow for columns leaves those out. */
+  selfEvident?: boolean;
 }
 
 export type ReportBlock = {
   title?: string;
   /** A quiet line below. A block with nothing else to show still has its title and this. */
   note?: string;
-  /** On paper, two such blocks in a row stand side by side. */
+  /** On paper, a run of such blocks fills two columns, left and right in turn. */
   half?: boolean;
 } & (
   | { kind: 'facts'; facts: ReportFact[] }

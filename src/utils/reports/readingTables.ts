@@ -3,7 +3,7 @@ import { EYES, type Eye, type Measurement, type Reading } from '../../types/reco
 import type { AcuityUnit } from '../../types/settings';
 import { lowVisionGrade, spellOutAcuity } from '../acuityDisplay';
 import { formatDay } from '../calendar';
-import { targetsDuring } from '../charts/targets';
+import { latestTargets } from '../charts/targets';
 import { groupBy } from '../collections';
 import { describePressure, isAmber } from '../pressure';
 import { formatMeasurement, methodOf } from '../readings';
@@ -19,7 +19,8 @@ function valueOfReading(reading: Measurement, unit: AcuityUnit): ReportValue {
   if (reading.kind === 'IOP') return { text, note: methodOf(reading), amber: isAmber(reading.value) };
   // The reader does not know the user's display unit, and could take a bare 0.50 for a decimal acuity.
   const scale = unit === 'logmar' && !lowVisionGrade(reading) && 'logMAR';
-  return { text, note: dotted(scale, text.startsWith('≈') && spellOutAcuity(reading), methodOf(reading)) };
+  const asEntered = (text.startsWith('≈') || reading.vaNotation === 'letters') && spellOutAcuity(reading);
+  return { text, note: dotted(scale, asEntered, methodOf(reading)) };
 }
 
 const whenOf = ({ date, time }: Reading): string => dotted(formatDay(date), time);
@@ -33,17 +34,21 @@ export const readingsRow = (heading: string, readings: readonly Measurement[], u
   });
 
 /** A column for each eye, the right eye first. Without rows there is no table. */
-export function eyeTable(title: string | undefined, heading: string, rows: ReportCell[][]): ReportBlock[] {
+export function eyeTable(title: string, heading: string, rows: ReportCell[][]): ReportBlock[] {
   const columns = [{ label: heading }, ...EYES.map(eye => ({ label: EYE_NAMES[eye], eye }))];
   return rows.length ? [{ kind: 'table', title, columns, rows, half: true }] : [];
 }
 
-/** One row a visit, newest first. */
-const latestRows = (readings: readonly Reading[], unit: AcuityUnit): ReportCell[][] =>
-  [...groupBy(readings, reading => reading.visitId).values()]
-    .slice(-LATEST_SHOWN)
-    .reverse()
-    .flatMap(ofVisit => (ofVisit[0] ? [readingsRow(whenOf(ofVisit[0]), ofVisit, unit)] : []));
+/** One row a visit, newest first. Eyes may be measured on different days, so each has its own last five. */
+function latestRows(readings: readonly Reading[], unit: AcuityUnit): ReportCell[][] {
+  const visits = [...groupBy(readings, reading => reading.visitId).values()].reverse();
+  const shown = new Set(
+    EYES.flatMap(eye => visits.filter(ofVisit => ofVisit.some(reading => reading.eye === eye)).slice(0, LATEST_SHOWN)),
+  );
+  return visits.flatMap(ofVisit =>
+    ofVisit[0] && shown.has(ofVisit) ? [readingsRow(whenOf(ofVisit[0]), ofVisit, unit)] : [],
+  );
+}
 
 /** Of equal pressures, the latest. */
 function highestRows(heading: string, pressures: readonly Reading[], unit: AcuityUnit): ReportCell[][] {
@@ -51,16 +56,16 @@ function highestRows(heading: string, pressures: readonly Reading[], unit: Acuit
     const own = pressures.filter(reading => reading.eye === eye);
     if (!own.length) return NOT_MEASURED;
     const peak = own.reduce((highest, reading) => (reading.value >= highest.value ? reading : highest));
-    return [{ ...valueOfReading(peak, unit), note: dotted(formatDay(peak.date), methodOf(peak)) }];
+    return [{ ...valueOfReading(peak, unit), note: formatDay(peak.date) }];
   };
   return pressures.length ? [eyeRow(heading, highestOf)] : [];
 }
 
-function targetRows({ records, today }: ReportSources): ReportCell[][] {
-  const standing = targetsDuring(records.targets, { from: today, to: today });
+function targetRows({ records }: ReportSources): ReportCell[][] {
+  const standing = latestTargets(records.targets);
   const targetOf = (eye: Eye): ReportCell => {
     const target = standing.find(one => one.eye === eye);
-    return target ? [{ text: describePressure(target.value), note: `since ${formatDay(target.date)}` }] : NOT_RECORDED;
+    return target ? [{ text: describePressure(target.value), note: formatDay(target.date) }] : NOT_RECORDED;
   };
   return standing.length || records.readings.some(({ kind }) => kind === 'IOP') ? [eyeRow('Target', targetOf)] : [];
 }
@@ -71,10 +76,10 @@ export function readingBlocks(sources: ReportSources): ReportBlock[] {
   const groups = groupBy(records.readings, ({ kind, home }) => (kind === 'IOP' && home ? 'home' : kind));
   const [acuities = [], clinic = [], home = []] = [groups.get('VA'), groups.get('IOP'), groups.get('home')];
   return [
-    ...eyeTable('Latest acuity', 'Date', latestRows(acuities, unit)),
-    ...eyeTable('Latest IOP in clinic', 'Date', latestRows(clinic, unit)),
-    ...eyeTable('Latest IOP at home', 'Date', latestRows(home, unit)),
-    ...eyeTable('Highest IOP and target', 'IOP', [
+    ...eyeTable('Latest acuity', '', latestRows(acuities, unit)),
+    ...eyeTable('Latest IOP in clinic', '', latestRows(clinic, unit)),
+    ...eyeTable('Latest IOP at home', '', latestRows(home, unit)),
+    ...eyeTable('Highest IOP, target', '', [
       ...highestRows('Highest in clinic', clinic, unit),
       ...highestRows('Highest at home', home, unit),
       ...targetRows(sources),

@@ -24,8 +24,8 @@ export interface LinkedToVisit {
 
 function linkedBlocks({ notes, drawings }: LinkedToVisit): ReportBlock[] {
   const facts = notes.map(({ category, date, text }) => ({
-    label: `${NOTE_CATEGORY_NAMES[category]}, ${formatDay(date)}`,
-    text,
+    label: formatDay(date),
+    text: `${NOTE_CATEGORY_NAMES[category]}: ${text}`,
   }));
   return [
     ...(notes.length ? [factsBlock(facts, 'Notes')] : []),
@@ -39,7 +39,7 @@ export function visitReport(sources: ReportSources, visit: FullVisit, linked: Li
     return readingsRow(CHART_TITLES[kind], readings, sources.unit);
   });
   return patientReport('Visit report', sources, [
-    ...eyeTable(dotted(visitTitle(visit), visit.time), 'Reading', rows),
+    ...eyeTable(dotted(visitTitle(visit), visit.time), '', rows),
     factsBlock(visitFacts(visit)),
     ...linkedBlocks(linked),
     ...chartBlocks(sources),

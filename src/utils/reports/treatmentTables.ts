@@ -8,13 +8,14 @@ import { dotted, fold } from '../text';
 import type { ReportBlock, ReportCell } from './model';
 import { NONE_RECORDED } from './patientReport';
 
-const PERCENTS = [37, 10, 23, 30];
+const PERCENTS = [40, 10, 28, 22];
 
 const treatmentTable = (title: string, headings: string[], rows: ReportCell[][]): ReportBlock => ({
   kind: 'table',
   title,
   columns: headings.map((label, index) => ({ label, percent: PERCENTS[index] })),
   rows,
+  selfEvident: true,
   note: rows.length ? undefined : NONE_RECORDED,
 });
 
@@ -23,12 +24,12 @@ export function medicineBlocks(medications: readonly Medication[], today: Day): 
   const table = (title: string, listed: Medication[]): ReportBlock =>
     treatmentTable(
       title,
-      ['Medicine', 'Given', 'Dates', 'Dose'],
+      ['', 'Given', 'Dose', 'Dates'],
       listed.map(one => [
         [{ text: one.name, note: one.notes }],
         siteOf(one),
-        describePeriod(one, today),
         dotted(one.dose, one.frequency),
+        describePeriod(one, today),
       ]),
     );
   return [
@@ -57,7 +58,7 @@ function courseRows(injections: readonly Procedure[], today: Day): ReportCell[][
     const drugs = drugsOf(injections.filter(injection => injection.eye === eye));
     const dates = from === to ? formatDay(to) : formatRange({ from, to });
     return [
-      [[{ text: 'Intravitreal injections', note: drugs }], EYE_NAMES[eye], dates, describeInjections(summary, today)],
+      [[{ text: 'Intravitreal injections', note: drugs }], EYE_NAMES[eye], describeInjections(summary, today), dates],
     ];
   });
 }
@@ -67,8 +68,8 @@ function procedureRow(procedure: Procedure): ReportCell[] {
   return [
     [{ text: procedureTitle(procedure), note: isInjection(procedure) ? 'counted above' : undefined }],
     EYE_NAMES[procedure.eye],
-    formatDay(procedure.date),
     dotted(complications && `Complications: ${complications}`, procedure.outcome),
+    formatDay(procedure.date),
   ];
 }
 
@@ -76,5 +77,5 @@ function procedureRow(procedure: Procedure): ReportCell[] {
 export function procedureBlock(procedures: readonly Procedure[], today: Day): ReportBlock {
   const listed = procedures.filter(one => !isInjection(one) || realComplications(one.complications).length).reverse();
   const rows = [...courseRows(procedures.filter(isInjection), today), ...listed.map(procedureRow)];
-  return treatmentTable('Procedures', ['Procedure', 'Eye', 'Date', 'Notes'], rows);
+  return treatmentTable('Procedures', ['', 'Eye', 'Details', 'Dates'], rows);
 }
