@@ -14,7 +14,7 @@ interface Props {
   onPick: (visitId: string) => void;
 }
 
-const RING = 18;
+const HALO = 20;
 const SLIDE_FROM = 8;
 const FLATTEST_PLOT = 0.4;
 
@@ -54,10 +54,10 @@ export function TouchChart({ spec, width, visitId, onPick }: Props): ReactElemen
       onResponderRelease={pick}
       style={styles.surface}
     >
-      {picked[0] && <View style={[styles.cursor, { left: picked[0].x, top, height: bottom - top }]} />}
       <SceneView scene={scene} />
+      {picked[0] && <View style={[styles.cursor, { left: picked[0].x, top, height: bottom - top }]} />}
       {picked.map(({ x, y, reading }) => (
-        <View key={reading.id} style={[styles.ring, { left: x, top: y }]} />
+        <View key={reading.id} style={[styles.halo, { left: x, top: y }]} />
       ))}
     </View>
   );
@@ -66,14 +66,14 @@ export function TouchChart({ spec, width, visitId, onPick }: Props): ReactElemen
 const useStyles = themed(({ text }) => ({
   // With no child taking the touch, its place is always measured from this corner.
   surface: { pointerEvents: 'box-only', userSelect: 'none' },
-  cursor: { position: 'absolute', width: 6, marginLeft: -3, backgroundColor: text, opacity: 0.1 },
-  ring: {
+  cursor: { position: 'absolute', width: 2, marginLeft: -1, backgroundColor: text, opacity: 0.2 },
+  halo: {
     position: 'absolute',
-    width: RING,
-    height: RING,
-    margin: -RING / 2,
-    borderRadius: RING / 2,
-    borderWidth: 1,
-    borderColor: text,
+    width: HALO,
+    height: HALO,
+    margin: -HALO / 2,
+    borderRadius: HALO / 2,
+    backgroundColor: text,
+    opacity: 0.14,
   },
 }));

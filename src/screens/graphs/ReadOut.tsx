@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { EyeLabel } from '../../components/EyeLabel';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useOpenSitting } from '../../hooks/graphs/useOpenSitting';
@@ -21,7 +22,7 @@ export function ReadOut({ sitting }: { sitting: Sitting }): ReactElement {
   const spoken = [speakOpening(sitting), ...sitting.readings.map(reading => speakReading(reading, unit))].join('. ');
   return (
     <Tappable aria-label={spoken} aria-live="polite" onPress={useOpenSitting(sitting)} style={styles.box}>
-      <Row wrap gap={0} style={styles.head}>
+      <View style={[styles.line, styles.head]}>
         <Text variant="tag">{dotted(formatDay(sitting.date), sitting.time)}</Text>
         <Row gap={2} style={styles.link}>
           <Text variant="tag" tone="accentText" style={styles.link}>
@@ -29,19 +30,19 @@ export function ReadOut({ sitting }: { sitting: Sitting }): ReactElement {
           </Text>
           <Icon name="arrow-forward" size={14} />
         </Row>
-      </Row>
+      </View>
       {EYES.map(eye => {
         const own = sitting.readings.filter(reading => reading.eye === eye);
         return (
-          <Row key={eye} wrap gap={0} style={styles.eye}>
-            <Column style={styles.eyeName}>
+          <View key={eye} style={styles.line}>
+            <View style={styles.eyeName}>
               <EyeLabel eye={eye} />
-            </Column>
+            </View>
             {own.map(reading => (
               <ReadingLine key={reading.id} reading={reading} brief={own.length > 1} />
             ))}
             {!own.length && <Text variant="caption">Not measured</Text>}
-          </Row>
+          </View>
         );
       })}
     </Tappable>
@@ -50,9 +51,9 @@ export function ReadOut({ sitting }: { sitting: Sitting }): ReactElement {
 
 const useStyles = themed(({ page }) => ({
   box: { paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.field, backgroundColor: page },
-  head: { justifyContent: 'space-between', columnGap: 8 },
+  head: { justifyContent: 'space-between' },
   link: { flexShrink: 1 },
   // As high without a reading as with one, so that the chart stays still under a sliding finger.
-  eye: { minHeight: 22, columnGap: 10 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 22, columnGap: 10 },
   eyeName: { minWidth: 74 },
 }));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '../../components/layout';
+import { StyleSheet, View } from 'react-native';
 import { ReadingValue } from '../../components/ReadingValue';
 import { Text } from '../../components/Text';
 import { useAcuityUnit } from '../../hooks/usePreferences';
@@ -13,15 +12,18 @@ export function ReadingLine({ reading, brief }: { reading: Reading; brief?: bool
   const unit = useAcuityUnit();
   const detail = dotted(!brief && otherScaleOf(reading, unit), qualifierOf(reading));
   return (
-    <Row wrap gap={0} style={styles.line}>
+    <View style={styles.line}>
       <ReadingValue reading={reading} unit={unit} />
       {detail ? (
         <Text variant="caption" style={styles.detail}>
           {detail}
         </Text>
       ) : null}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { maxWidth: '100%', columnGap: 6 }, detail: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%', columnGap: 6 },
+  detail: { flexShrink: 1 },
+});

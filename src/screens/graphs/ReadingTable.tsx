@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { EyeLabel } from '../../components/EyeLabel';
-import { Column, Row } from '../../components/layout';
+import { Column } from '../../components/layout';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useOpenSitting } from '../../hooks/graphs/useOpenSitting';
@@ -63,20 +63,21 @@ function Cells(props: {
   const textScale = useTextScale();
   const beside = useWindowDimensions().width >= THREE_COLUMNS_FROM * textScale;
   return (
-    <Row wrap gap={0} style={[useStyles().row, props.style]}>
+    <View style={[useStyles().row, props.style]}>
       <View style={{ width: beside ? DATE_WIDTH * textScale : '100%' }}>{props.date}</View>
       {EYES.map(eye => (
         <Column key={eye} fill gap={4}>
           {props.children(eye)}
         </Column>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = themed(({ card, line }) => ({
   row: {
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     columnGap: 8,
     padding: 12,
     paddingVertical: 10,

@@ -3,14 +3,14 @@ import type { Eye, Reading } from '../../types/records';
 import { correctionOf } from '../readings';
 import { stamps, type Point, type Shape } from './scene';
 
-/** In drawing order, so that a cloud of home readings never hides a clinic's. */
-export const MARK_STYLES = ['home', 'pinhole', 'unaided', 'solid'] as const;
-export type MarkStyle = (typeof MARK_STYLES)[number];
+/** In drawing order, the largest first, so that one eye's equal readings all show. */
+export const CLINIC_MARK_STYLES = ['pinhole', 'unaided', 'solid'] as const;
+export type MarkStyle = (typeof CLINIC_MARK_STYLES)[number] | 'home';
 
 export const FULL_MARK_SIZE = 9;
 /** Any smaller, and the hole in an unaided or pinhole mark would close. */
 const SMALLEST_HOLLOW_SIZE = 8;
-/** The square is the smaller, and is drawn last, so both eyes show when they have the same value. */
+/** A square looks larger than a circle of its width. */
 const SQUARE_TO_CIRCLE = 0.74;
 
 export function markStyleOf(reading: Reading): MarkStyle {
@@ -40,7 +40,7 @@ export function marks(points: readonly Point[], eye: Eye, style: MarkStyle, size
     case 'solid':
       return [layer(size * ratio, tone)];
     case 'home':
-      return [{ ...layer(size * ratio * 0.55, tone), opacity: 0.65 }];
+      return [{ ...layer((size * ratio) / 2, tone), opacity: 0.75 }];
     case 'unaided':
       return [layer(hollow + 1.5, tone), layer(hollow - 2, 'card')];
     case 'pinhole':

@@ -1,9 +1,9 @@
-import { EYES, type Eye, type Reading } from '../../types/records';
+import { EYES, type Eye, type PerEye, type Reading } from '../../types/records';
 import { lowVisionGrade } from '../acuityDisplay';
 import { groupBy } from '../collections';
 import { isAmber } from '../pressure';
-import { bestAcuity, meanPressure } from '../readings';
-import { amberRings, eyeLine, lowVisionFlags, MARK_STYLES, marks, markStyleOf } from './marks';
+import { bestAcuity, meanPressure, perEye } from '../readings';
+import { amberRings, CLINIC_MARK_STYLES, eyeLine, FULL_MARK_SIZE, lowVisionFlags, marks, markStyleOf } from './marks';
 import { clamp, type TimeScale, type ValueScale } from './scales';
 import { polyline, type Point, type Shape } from './scene';
 
@@ -12,8 +12,12 @@ export interface PlottedReading extends Point {
 }
 
 const SMALLEST_MARK_SIZE = 4.5;
-/** Home marks closer together than this cover each other. */
-const HOME_CELL = 2;
+/** How much a circle grows to show around a square on the same spot. */
+const UNDER_A_SQUARE = 1.5;
+/** Home marks in one cell of this size cover each other. */
+const COVERING_CELL = 2;
+/** Among many home marks, those in a crowded cell are drawn fine and pale, so that the lines and the peaks show. */
+const CLOUD = { marksAbove: 60, cell: 16, perCellAbove: 3, markSize: 5.5, opacity: 0.35 };
 const CELLS_PER_COLUMN = 10_000;
 
 export const plotReadings = (readings: readonly Reading[], xOf: TimeScale, yOf: ValueScale): PlottedReading[] =>
@@ -28,17 +32,43 @@ function linePoints(clinic: readonly PlottedReading[], eye: Eye, yOf: ValueScale
   });
 }
 
+const cellOf = ({ x, y }: Point, size: number): number =>
+  Math.floor(x / size) * CELLS_PER_COLUMN + Math.floor(y / size);
+
 /** Of marks that would cover each other, keeps the highest. Drawing is then bounded by the plot, and loses no peak. */
-function uncovered(points: readonly Point[]): Point[] {
-  const cells = new Map<number, Point>();
+function homeMarks(points: readonly PlottedReading[], eye: Eye, size: number): Shape[] {
+  const highest = new Map<number, Point>();
   for (const point of points) {
-    const cell = Math.floor(point.x / HOME_CELL) * CELLS_PER_COLUMN + Math.floor(point.y / HOME_CELL);
-    if (point.y < (cells.get(cell)?.y ?? Infinity)) cells.set(cell, point);
+    if (!point.reading.home || point.reading.eye !== eye) continue;
+    const cell = cellOf(point, COVERING_CELL);
+    if (point.y < (highest.get(cell)?.y ?? Infinity)) highest.set(cell, point);
   }
-  return [...cells.values()];
+  const groups = [...groupBy([...highest.values()], point => cellOf(point, CLOUD.cell)).values()];
+  const isCloud = (group: Point[]): boolean => highest.size > CLOUD.marksAbove && group.length > CLOUD.perCellAbove;
+  const [cloud, apart] = [groups.filter(isCloud).flat(), groups.filter(group => !isCloud(group)).flat()];
+  return [
+    ...marks(cloud, eye, 'home', CLOUD.markSize).map(shape => ({ ...shape, opacity: CLOUD.opacity })),
+    ...marks(apart, eye, 'home', size),
+  ];
 }
 
-/** Both eyes' lines and marks. Marks shrink from `largest` as more of them share `width`. */
+/** The left eye's squares go on top, and a circle under one is enlarged, so both eyes show when they read the same. */
+function clinicMarks(clinic: PerEye<PlottedReading[]>, size: number): Shape[] {
+  const squares = new Map(clinic.OS.map(point => [cellOf(point, 1), markStyleOf(point.reading)]));
+  function sizeOf(point: PlottedReading): number {
+    const cover = point.reading.eye === 'OD' && squares.get(cellOf(point, 1));
+    if (!cover) return size;
+    return (cover === 'solid' ? size : FULL_MARK_SIZE) * UNDER_A_SQUARE;
+  }
+  return EYES.flatMap(eye =>
+    CLINIC_MARK_STYLES.flatMap(style => {
+      const alike = clinic[eye].filter(point => markStyleOf(point.reading) === style);
+      return [...groupBy(alike, sizeOf)].flatMap(([ownSize, points]) => marks(points, eye, style, ownSize));
+    }),
+  );
+}
+
+/** Both eyes' lines and marks. Marks shrink from `largest` as more visits share `width`. */
 export function seriesShapes(
   points: readonly PlottedReading[],
   yOf: ValueScale,
@@ -46,28 +76,15 @@ export function seriesShapes(
   largest: number,
 ): Shape[] {
   const clinic = points.filter(point => !point.reading.home);
-  const sizeAmong = (count: number): number => clamp(width / count, SMALLEST_MARK_SIZE, largest);
-  const size = sizeAmong(new Set(clinic.map(point => point.x)).size * 1.5);
-  const homeSize = sizeAmong(Math.sqrt(points.length - clinic.length) * 2);
+  const ofEye = perEye(eye => clinic.filter(point => point.reading.eye === eye));
+  const size = clamp(width / (new Set(clinic.map(point => point.x)).size * 1.5), SMALLEST_MARK_SIZE, largest);
   const amber = clinic.filter(({ reading }) => reading.kind === 'IOP' && isAmber(reading.value));
-
-  const eyes = EYES.map(eye => {
-    const isOwn = (point: PlottedReading): boolean => point.reading.eye === eye;
-    const own = clinic.filter(isOwn);
-    const byStyle = groupBy(points.filter(isOwn), point => markStyleOf(point.reading));
-    return { eye, own, byStyle, flagged: own.filter(point => lowVisionGrade(point.reading)) };
-  });
-  const [homeMarks = [], ...clinicMarks] = MARK_STYLES.map(style =>
-    eyes.flatMap(({ eye, byStyle }) => {
-      const alike = byStyle.get(style) ?? [];
-      return style === 'home' ? marks(uncovered(alike), eye, style, homeSize) : marks(alike, eye, style, size);
-    }),
-  );
+  const isFlagged = (point: PlottedReading): boolean => lowVisionGrade(point.reading) !== null;
   return [
-    ...homeMarks,
     ...amberRings(amber, size),
-    ...eyes.map(({ eye, own }) => eyeLine(polyline(linePoints(own, eye, yOf)), eye, clamp(size / 4, 1.4, 2))),
-    ...eyes.map(({ eye, flagged }) => lowVisionFlags(flagged, eye)),
-    ...clinicMarks.flat(),
+    ...EYES.flatMap(eye => homeMarks(points, eye, largest)),
+    ...EYES.map(eye => eyeLine(polyline(linePoints(ofEye[eye], eye, yOf)), eye, clamp(size / 4, 1.4, 2))),
+    ...EYES.map(eye => lowVisionFlags(ofEye[eye].filter(isFlagged), eye)),
+    ...clinicMarks(ofEye, size),
   ].filter(shape => shape.d);
 }

@@ -69,7 +69,7 @@ export function pressureAxis(extent: Extent, rows: number): ValueAxis {
     high,
     ticks: Array.from({ length: (high - low) / step + 1 }, (_, index) => low + index * step),
     rulers: [{ unit: 'mmHg', format: String }],
-    zone: isAmber(high) ? { from: AMBER_ABOVE_MMHG, to: 'top', look: { fill: 'amberWash' } } : null,
+    zone: isAmber(high) ? { from: AMBER_ABOVE_MMHG, to: 'top', look: { fill: 'amberWash', opacity: 0.7 } } : null,
   };
 }
 
