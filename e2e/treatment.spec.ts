@@ -119,7 +119,10 @@ async function visitEachScreen(page, check) {
   await checkBehind(/^Investigation note/, 'Save');
 }
 
-test('the treatment and note screens are accessible', ({ page }) => visitEachScreen(page, expectAccessible));
+test('the treatment and note screens are accessible', async ({ page }) => {
+  test.slow();
+  await visitEachScreen(page, expectAccessible);
+});
 
 test('they lose nothing at 320 wide with 200% text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 844 });

@@ -23,9 +23,6 @@ export function ProcedureCard({ procedure, placeInCourse }: Props): ReactElement
   const { id, patientId, role } = procedure;
   const { navigate } = useNavigation();
   const injection = isInjection(procedure);
-  const spoken = describeProcedure(procedure);
-  const repeat = (): void => navigate('ProcedureForm', { patientId, repeatOf: id });
-  const report = (): void => navigate('Report', { patientId, kind: 'procedure', recordId: id });
   return (
     <RecordCard
       icon={injection ? 'eyedrop-outline' : 'medkit-outline'}
@@ -33,27 +30,19 @@ export function ProcedureCard({ procedure, placeInCourse }: Props): ReactElement
       eye={procedure.eye}
       detail={dotted(formatDay(procedure.date), role && SURGEON_ROLE_NAMES[role])}
       onPress={() => navigate('ProcedureForm', { patientId, recordId: id })}
+      onReport={() => navigate('Report', { patientId, kind: 'procedure', recordId: id })}
       actions={
-        <>
-          {injection && !placeInCourse && (
-            <Button
-              compact
-              kind="quiet"
-              icon="repeat"
-              label="Same again"
-              spoken={`Same again: ${spoken}`}
-              onPress={repeat}
-            />
-          )}
+        injection &&
+        !placeInCourse && (
           <Button
             compact
             kind="quiet"
-            icon="document-text-outline"
-            label="Report"
-            spoken={`Report: ${spoken}`}
-            onPress={report}
+            icon="repeat"
+            label="Same again"
+            spoken={`Same again: ${describeProcedure(procedure)}`}
+            onPress={() => navigate('ProcedureForm', { patientId, repeatOf: id })}
           />
-        </>
+        )
       }
     >
       {placeInCourse ? <Text variant="quiet">{placeInCourse}</Text> : null}

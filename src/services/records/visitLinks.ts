@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { FullVisit, Visit } from '../../types/records';
 import { Refusal } from '../../utils/parsed';
 import type { Db } from './database';
-import { getRecord } from './store';
+import { getRecords } from './store';
 import { getVisits } from './visits';
 
 /** The visits that a record can be linked to, oldest first. */
@@ -19,12 +19,14 @@ export async function listClinicVisits(db: Db, patientId: string): Promise<FullV
   return ids.flatMap(id => visits.get(id) ?? []);
 }
 
-/** The visit that a link names, which must be a clinic visit of the same patient. Null for no link. */
-export async function requireLinkable(db: Db, patientId: string, visitId: string | null): Promise<Visit | null> {
-  if (visitId === null) return null;
-  const visit = await getRecord(db, 'visit', visitId);
-  if (!visit) throw new Refusal('The linked visit has been deleted. Choose another, or none.');
-  if (visit.patientId !== patientId) throw new Refusal('The linked visit belongs to someone else.');
-  if (visit.type === 'home') throw new Refusal('A home reading cannot be linked. Choose a clinic visit.');
-  return visit;
+/** The visits that links name, each of which must be a clinic visit of this patient. Null stands for no link. */
+export async function requireLinkable(db: Db, patientId: string, ...links: (string | null)[]): Promise<Visit[]> {
+  const ids = [...new Set(links)].filter(id => id !== null);
+  const visits = await getRecords(db, 'visit', ids);
+  if (visits.length < ids.length) throw new Refusal('The linked visit has been deleted. Choose another, or none.');
+  for (const visit of visits) {
+    if (visit.patientId !== patientId) throw new Refusal('The linked visit belongs to someone else.');
+    if (visit.type === 'home') throw new Refusal('A home reading cannot be linked. Choose a clinic visit.');
+  }
+  return visits;
 }

@@ -61,11 +61,9 @@ test('whatever is suggested can be saved, and is a clinic visit within six month
       all,
       otherDays.map(day => operation(day)),
     );
-    const linked = [links.preVisitId, links.postVisitId].map(id => all.find(one => one.id === id) ?? null);
-    expect(linkProblems(phaco.date, ...linked)).toEqual({});
-    expect(
-      linked.filter(one => one && (one.type === 'home' || Math.abs(daysBetween(one.date, phaco.date)) > 183)),
-    ).toEqual([]);
+    const linked = all.filter(one => Object.values(links).includes(one.id));
+    expect(linkProblems(phaco.date, links, all)).toEqual({});
+    expect(linked.filter(one => one.type === 'home' || Math.abs(daysBetween(one.date, phaco.date)) > 183)).toEqual([]);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -17,7 +17,12 @@ export const isOnSide = (link: OpLink, visit: Pick<Visit, 'date'>, date: Day): b
   link === 'preVisitId' ? visit.date <= date : visit.date >= date;
 
 /** What is wrong with each link: they must be two visits, with pre-op ≤ procedure ≤ post-op. */
-export function linkProblems(date: Day, pre: Visit | null, post: Visit | null): Partial<Record<OpLink, string>> {
+export function linkProblems(
+  date: Day,
+  links: Partial<OpLinks>,
+  visits: readonly Visit[],
+): Partial<Record<OpLink, string>> {
+  const [pre, post] = [links.preVisitId, links.postVisitId].map(id => visits.find(visit => visit.id === id));
   const problems: Partial<Record<OpLink, string>> = {};
   if (pre && !isOnSide('preVisitId', pre, date)) {
     problems.preVisitId = `The pre-op visit (${formatDay(pre.date)}) cannot be after the procedure`;

@@ -69,8 +69,7 @@ const linkRule = (link: OpLink, calendar: Calendar, visits: readonly FullVisit[]
     .test((_id, { parent, createError }) => {
       const form: Partial<ProcedureValues> = parent;
       const date = parseDay(form.date ?? '', calendar);
-      const chosen = (side: OpLink): FullVisit | null => visits.find(({ id }) => id === form[side]) ?? null;
-      const message = date.ok && linkProblems(date.value, chosen('preVisitId'), chosen('postVisitId'))[link];
+      const message = date.ok && linkProblems(date.value, form, visits)[link];
       return !message || createError({ message });
     });
 

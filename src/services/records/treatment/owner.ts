@@ -3,15 +3,20 @@ import type { DatedKind } from '../../../types/views';
 import { Refusal } from '../../../utils/parsed';
 import type { Db } from '../database';
 import { requirePatient } from '../patients';
-import { getRecord } from '../store';
+import { getRecords } from '../store';
 
-/** The patient of a record that is being saved. Saving never moves a record to someone else. */
-export async function requireOwner(
+/** The patient for whom these records are being saved. Saving never moves a record to someone else. */
+export async function requireOwnerOfAll(
   db: Db,
   kind: DatedKind,
-  record: { id: string; patientId: string },
+  patientId: string,
+  records: readonly { id: string }[],
 ): Promise<Patient> {
-  const stored = await getRecord(db, kind, record.id);
-  if (stored && stored.patientId !== record.patientId) throw new Refusal('This record belongs to someone else.');
-  return requirePatient(db, record.patientId);
+  const ids = records.map(record => record.id);
+  const stored = await getRecords(db, kind, ids);
+  if (stored.some(record => record.patientId !== patientId)) throw new Refusal('This record belongs to someone else.');
+  return requirePatient(db, patientId);
 }
+
+export const requireOwner = (db: Db, kind: DatedKind, record: { id: string; patientId: string }): Promise<Patient> =>
+  requireOwnerOfAll(db, kind, record.patientId, [record]);

@@ -1,5 +1,6 @@
-import type { Procedure, Visit } from '../../../types/records';
+import type { Day, Procedure, Visit } from '../../../types/records';
 import { dayOf } from '../../../utils/calendar';
+import { groupBy } from '../../../utils/collections';
 import { checkDay } from '../../../utils/dateEntry';
 import { Refusal, valueOf } from '../../../utils/parsed';
 import { realComplications } from '../../../utils/procedures';
@@ -7,18 +8,29 @@ import { linkProblems, postOpOffers, type PostOpOffer } from '../../../utils/tre
 import { atomically, type Db } from '../database';
 import { getRecord, listRecords, putRecords } from '../store';
 import { listClinicVisits, requireLinkable } from '../visitLinks';
-import { requireOwner } from './owner';
+import { requireOwnerOfAll } from './owner';
 
-export const saveProcedure = (db: Db, procedure: Procedure, now = new Date()): Promise<void> =>
-  atomically(db, async trx => {
-    const { id: patientId, dob } = await requireOwner(trx, 'procedure', procedure);
-    const date = valueOf(checkDay(procedure.date, 'Procedure date', { dob, today: dayOf(now) }));
-    const pre = await requireLinkable(trx, patientId, procedure.preVisitId);
-    const post = await requireLinkable(trx, patientId, procedure.postVisitId);
-    const [problem] = Object.values(linkProblems(date, pre, post));
+async function checkProcedures(db: Db, patientId: string, procedures: Procedure[], today: Day): Promise<void> {
+  const { dob } = await requireOwnerOfAll(db, 'procedure', patientId, procedures);
+  const visits = await requireLinkable(db, patientId, ...procedures.flatMap(one => [one.preVisitId, one.postVisitId]));
+  for (const procedure of procedures) {
+    const date = valueOf(checkDay(procedure.date, 'Procedure date', { dob, today }));
+    const [problem] = Object.values(linkProblems(date, procedure, visits));
     if (problem) throw new Refusal(problem);
-    await putRecords(trx, 'procedure', [{ ...procedure, complications: realComplications(procedure.complications) }]);
+  }
+}
+
+/** Adds or replaces procedures: all of them, or none. */
+export const saveProcedures = (db: Db, procedures: readonly Procedure[], now = new Date()): Promise<void> =>
+  atomically(db, async trx => {
+    for (const [patientId, ofPatient] of groupBy(procedures, one => one.patientId)) {
+      await checkProcedures(trx, patientId, ofPatient, dayOf(now));
+    }
+    const cleaned = procedures.map(one => ({ ...one, complications: realComplications(one.complications) }));
+    await putRecords(trx, 'procedure', cleaned);
   });
+
+export const saveProcedure = (db: Db, procedure: Procedure): Promise<void> => saveProcedures(db, [procedure]);
 
 export async function listPostOpOffers(
   db: Db,
