@@ -1,35 +1,18 @@
-import { readFileSync } from 'node:fs';
 import { contentsOf } from '../dev/backup/contents';
 import { saveEveryKind } from '../dev/backup/everyKind';
-import { archiveOf, previewsIn, restoreInto, SAMPLE_PASSPHRASE } from '../dev/backup/nodeArchive';
+import { archiveOf, previewsIn, SAMPLE_PASSPHRASE } from '../dev/backup/nodeArchive';
 import { aPatient } from '../dev/records/builders';
 import { openScratchRecords } from '../dev/sqlite/nodeSqlite';
 import { savePatient } from '../src/services/records/patients';
 import { doubleTextSize, expectAccessible, expectNothingClipped } from './support/access';
 import { addPatient, answer, back, button, expect, field, fill, startFresh, tab, test, text } from './support/app';
+import { contentsOfApp, download, openBackupForm } from './support/backups';
 import { chooseBackup, openBackup, startRestored, startSeeded } from './support/seed';
 
 async function everyKind() {
   const [db, previews] = [await openScratchRecords(), previewsIn()];
   await saveEveryKind(db, previews);
   return { archive: await archiveOf(db, previews), contents: await contentsOf(db, previews) };
-}
-
-async function openBackupForm(page) {
-  await tab(page, 'Settings').click();
-  await button(page, /^Back up to a file/).click();
-}
-
-async function download(page, fields = { Passphrase: SAMPLE_PASSPHRASE }) {
-  await fill(page, fields);
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Back up').click()]);
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
-}
-
-async function contentsOfArchive(bytes) {
-  const [db, previews] = [await openScratchRecords(), previewsIn()];
-  await restoreInto(db, bytes, previews);
-  return contentsOf(db, previews);
 }
 
 for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
@@ -43,11 +26,7 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
       await startRestored(page, archive);
       await expect(text(page, 'Ada Fictional')).toBeVisible();
       await page.reload();
-      await openBackupForm(page);
-      const { name, bytes } = await download(page);
-      await expect(text(page, 'Backed up 2 patients')).toBeVisible();
-      expect(name).toMatch(/^eyefolk-backup-[\d-]{15}-[\da-f]{4}\.enc$/);
-      expect(await contentsOfArchive(bytes)).toEqual(contents);
+      expect(await contentsOfApp(page)).toEqual(contents);
       expect(sent).toEqual([]);
     });
   });
@@ -115,7 +94,8 @@ for (const large of [false, true]) {
     await fill(page, { Passphrase: SAMPLE_PASSPHRASE, 'Repeat passphrase': 'something else' });
     await button(page, 'Back up').click();
     await expectUsable('The two passphrases do not match');
-    const { bytes } = await download(page, { 'Repeat passphrase': SAMPLE_PASSPHRASE });
+    const { name, bytes } = await download(page, { 'Repeat passphrase': SAMPLE_PASSPHRASE });
+    expect(name).toMatch(/^eyefolk-backup-[\d-]{15}-[\da-f]{4}\.enc$/);
     await expectUsable('Backed up 1 patient');
     await button(page, 'Done').click();
 

@@ -1,10 +1,10 @@
-import type { ArchiveTools } from '../../src/services/backup/tools';
+import type { PreviewStore } from '../../src/services/device/previewContract';
 import type { Db } from '../../src/services/records/database';
 import { forEachPage } from '../../src/services/records/everything';
 import { RECORD_KINDS } from '../../src/services/records/rows';
 
 /** Every record in the order of entry, for comparing. A restore renames previews, so each name gives way to its PNG. */
-export async function contentsOf(db: Db, previews: ArchiveTools['previews']): Promise<Record<string, object[]>> {
+export async function contentsOf(db: Db, previews: Pick<PreviewStore, 'read'>): Promise<Record<string, object[]>> {
   async function withPng(record: object): Promise<object> {
     if (!('previewPath' in record)) return record;
     const { previewPath, ...drawing } = record;

@@ -75,7 +75,7 @@ export async function saveEveryKind(db: Db, previews: ArchiveTools['previews']):
     aProcedure({ patientId, eye: 'OS', type: 'Intravitreal injection', drug: 'Aflibercept' }),
   ]);
   const points = [100, 250.5, 400].map((x): [number, number] => [x, 500 - x]);
-  const drawing = aDrawing({ patientId, visitId: pre.id, strokes: [{ color: '#DC2626', width: 6, points }] });
+  const drawing = aDrawing({ patientId, visitId: pre.id, strokes: [{ color: '#DC2626', width: 11, points }] });
   await previews.write(drawing.previewPath, Uint8Array.from(Buffer.from(ONE_PIXEL_PNG, 'base64')));
   await putRecords(db, 'drawing', [drawing]);
   const note = aNote({ patientId, visitId: pre.id, category: 'investigation', text: 'OCT: RNFL 72 µm' });

@@ -5,9 +5,8 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../context/services';
 import { deriveKey } from '../../services/backup/key';
 import { openArchive, type OpenedArchive } from '../../services/backup/openArchive';
-import { swapIn } from '../../services/backup/swapIn';
+import { replaceRecords } from '../../services/backup/replaceRecords';
 import { archiveTools } from '../../services/device/archiveTools';
-import { sweepPreviews } from '../../services/drawings/sweep';
 import { countRecords, totalOf } from '../../services/records/everything';
 import { rememberBackup } from '../../stores/backups';
 import { ask, toast } from '../../stores/prompts';
@@ -94,12 +93,7 @@ function useReplace(place: BackupPlace, job: Job, swapping: boolean): Restore['r
     job.run(async begin => {
       const { archive, check, here } = comparison;
       if (totalOf(here) > 0 && !(await confirm(comparison))) return;
-      try {
-        await swapIn(db, archive, archiveTools, begin('Restoring the records'));
-      } finally {
-        // A failed sweep must not pass for a failed restore. The next start sweeps again.
-        await sweepPreviews(db).catch(() => undefined);
-      }
+      await replaceRecords(db, archive, begin('Restoring the records'));
       // An old file must not bring back a passphrase that has since been changed.
       rememberBackup(place.id, archive, useSettings.getState().passphraseCheck ?? check);
       await reads.resetQueries();

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { RecordCounts } from '../../types/backup';
 import type { RecordKind, Records } from '../../types/records';
-import type { Db } from './database';
+import { atomically, type Db } from './database';
 import { fromRow, RECORD_KINDS } from './rows';
 
 // The whole database, a page at a time, for backup and restore.
@@ -43,6 +43,19 @@ export async function forEachPage<K extends RecordKind>(
     await visit(rows.map(row => fromRow(kind, row)));
     after = last.rowid;
   }
+}
+
+// Ids are random, so each row lands on another page of its indexes. SQLite's usual cache would reread most of them.
+const BULK_CACHE_KIB = 64_000;
+const USUAL_CACHE_KIB = 2_000;
+
+const setCache = (db: Db, kib: number): Promise<unknown> => sql`PRAGMA cache_size = ${sql.lit(-kib)}`.execute(db);
+
+/** One transaction that may write the whole database. */
+export async function inBulk(db: Db, work: (trx: Db) => Promise<void>): Promise<void> {
+  await setCache(db, BULK_CACHE_KIB);
+  // Whatever becomes of the cache, the caller must hear how the transaction ended.
+  await atomically(db, work).finally(() => setCache(db, USUAL_CACHE_KIB).catch(() => undefined));
 }
 
 /** Children go before their parents, so that nothing but drafts is left to cascade. */
