@@ -117,7 +117,7 @@ export const MIGRATIONS: readonly string[] = [
     drugKey TEXT NOT NULL,
     outcome TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX procedure_by_patient ON procedure (patientId, date);
+  CREATE INDEX procedure_by_patient ON procedure (patientId, date, eye, typeKey);
   CREATE INDEX procedure_by_date ON procedure (date);
   CREATE INDEX procedure_by_type ON procedure (typeKey, date);
   CREATE INDEX procedure_by_pre_visit ON procedure (preVisitId) WHERE preVisitId IS NOT NULL;

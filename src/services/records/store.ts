@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { MAX_TEXT_CHARS } from '../../data/limits';
 import type { RecordKind, Records } from '../../types/records';
 import type { DatedKind } from '../../types/views';
@@ -29,19 +29,21 @@ function refuseOverlongText(record: object): void {
   }
 }
 
+// Unless the rows are materialised, SQLite prints and parses each one again for every column.
+const upsertInto = (kind: RecordKind, columns: string[]): string => `
+  INSERT INTO "${kind}" (${columns.map(name => `"${name}"`).join()})
+  WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+  SELECT ${columns.map((_, index) => `cells ->> ${index}`).join()} FROM given WHERE true
+  ON CONFLICT (id) DO UPDATE SET ${columns.flatMap(name => (name === 'id' ? [] : `"${name}" = excluded."${name}"`)).join()}`;
+
 /** Inserts records, or updates those whose id exists. Each batch is one JSON parameter, as calls cost more than rows. */
 export function putRecords<K extends RecordKind>(db: Db, kind: K, records: readonly Records[K][]): Promise<void> {
   return atomically(db, async trx => {
     records.forEach(refuseOverlongText);
     for (let start = 0; start < records.length; start += ROWS_PER_BATCH) {
       const rows = records.slice(start, start + ROWS_PER_BATCH).map(record => toRow(kind, record));
-      const columns = Object.keys(rows[0] ?? {});
-      const updates = columns.filter(name => name !== 'id').map(name => `"${name}" = excluded."${name}"`);
-      await sql`
-        INSERT INTO ${sql.id(kind)} (${sql.join(columns.map(name => sql.id(name)))})
-        SELECT ${sql.raw(columns.map((_, index) => `value ->> ${index}`).join())}
-        FROM json_each(${JSON.stringify(rows.map(Object.values))}) WHERE true
-        ON CONFLICT (id) DO UPDATE SET ${sql.raw(updates.join())}`.execute(trx);
+      const upsert = upsertInto(kind, Object.keys(rows[0] ?? {}));
+      await trx.executeQuery(CompiledQuery.raw(upsert, [JSON.stringify(rows.map(Object.values))]));
     }
   });
 }

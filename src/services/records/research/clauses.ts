@@ -18,6 +18,9 @@ const MEDICATION = jsonOf('medication', ['name', 'eye', 'start', 'stop']);
 
 export const allOf = (tests: Sql[]): Sql => (tests.length ? sql`(${sql.join(tests, sql` AND `)})` : sql`true`);
 
+// The "+" stops newer SQLite from turning each of these into a join, which would pair every procedure with every reading.
+const exists = (rows: Sql): Sql => sql`+EXISTS (SELECT 1 ${rows})`;
+
 function compare(column: Sql, { op, low, high }: Criterion): Sql {
   if (op === 'contains') return sql`instr(${column}, ${low})`;
   return op === 'between' ? sql`${column} BETWEEN ${low} AND ${high}` : sql`${column} ${sql.raw(SIGNS[op])} ${low}`;
@@ -31,7 +34,7 @@ function hasRecord(kind: 'visit' | 'procedure' | 'medication', test: Sql): Claus
   const json = { visit: VISIT, procedure: PROCEDURE, medication: MEDICATION }[kind];
   const records = sql`FROM ${sql.id(kind)} WHERE ${sql.id(kind, 'patientId')} = patient.id AND ${test}`;
   return {
-    holds: sql`EXISTS (SELECT 1 ${records})`,
+    holds: exists(records),
     evidence: sql`(
       SELECT json_object('kind', ${sql.lit(kind)}, ${sql.lit(kind)}, ${json}) ${records}
       ORDER BY ${sql.id(kind === 'medication' ? 'start' : 'date')} DESC LIMIT 1)`,
@@ -98,18 +101,19 @@ function inOneEye(acuities: Criterion[], pressures: Criterion[], dates: Criterio
   );
   const readings = sql`
     FROM measurement AS reading WHERE reading.patientId = patient.id AND ${meets('reading.date', dates)} AND ${ownTest}
-    AND ${allOf([...acuityBeside, ...operated].map(found => sql`EXISTS (SELECT 1 ${found})`))}`;
+    AND ${allOf([...acuityBeside, ...operated].map(exists))}`;
   const shown = acuityBeside.map(found => sql`json((SELECT ${measurementJson('acuity')} ${found}))`);
   return {
     // Asking for the procedures first spares reading the measurements of everyone who never had one.
-    holds: allOf([...operations.map(test => hasRecord('procedure', test).holds), sql`EXISTS (SELECT 1 ${readings})`]),
+    holds: allOf([...operations.map(test => hasRecord('procedure', test).holds), exists(readings)]),
     evidence: sql`(
       SELECT json_object(
         'kind', 'readings',
         'visit', json((SELECT ${VISIT} FROM visit WHERE visit.id = reading.visitId)),
         'readings', json_array(${sql.join([...shown, measurementJson('reading')])}),
         'procedures', json_array(${sql.join(operated.map(nearestProcedure))}))
-      ${readings} ORDER BY reading.date DESC, reading.value DESC LIMIT 1)`,
+      FROM measurement AS reading
+      WHERE reading.rowid = (SELECT reading.rowid ${readings} ORDER BY reading.date DESC, reading.value DESC LIMIT 1))`,
   };
 }
 
