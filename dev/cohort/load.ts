@@ -3,7 +3,7 @@ import { atomically, type Db } from '../../src/services/records/database';
 import { savePatient } from '../../src/services/records/patients';
 import { putRecords } from '../../src/services/records/store';
 import { saveVisits } from '../../src/services/records/visits';
-import type { Day, MeasurementInput } from '../../src/types/records';
+import type { Day, MeasurementInput, PatientInput, Procedure, VisitInput } from '../../src/types/records';
 import { shiftDay } from '../../src/utils/calendar';
 import { groupBy } from '../../src/utils/collections';
 import { fold, spelledAsIn } from '../../src/utils/text';
@@ -11,42 +11,64 @@ import { aMeasurement, aPatient, aProcedure, aVisit } from '../records/builders'
 import type { CohortRow } from './parse';
 
 const ENTITLED = true;
+const PATIENTS_PER_BATCH = 100;
+
+interface Series {
+  patient: PatientInput;
+  visits: VisitInput[];
+  injections: Procedure[];
+}
 
 const measurementsOf = ({ eye, acuity, iop }: CohortRow): MeasurementInput[] => [
   ...(acuity ? [aMeasurement({ eye, kind: 'VA', corrected: true, ...acuity })] : []),
   ...(iop === null ? [] : [aMeasurement({ eye, kind: 'IOP', value: iop })]),
 ];
 
-async function loadPatient(db: Db, first: CohortRow, rows: CohortRow[], today: Day): Promise<void> {
+function seriesOf(ofPatient: CohortRow[], today: Day): Series[] {
+  const rows = [...ofPatient].sort((a, b) => a.day - b.day);
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (!first || !last) return [];
   // The files give no dates, so each series is placed to end today.
-  const baseline = shiftDay(today, { days: -rows.reduce((last, row) => Math.max(last, row.day), 0) });
+  const dateOf = (day: number): Day => shiftDay(today, { days: day - last.day });
   const patient = aPatient({
     name: first.patient,
     mrn: first.patient,
     sex: first.sex,
-    dob: shiftDay(baseline, { years: -first.age }),
+    dob: shiftDay(dateOf(0), { years: -first.age }),
     diagnoses: [...new Set(rows.map(row => row.diagnosis))].filter(Boolean).map(text => spelledAsIn(DIAGNOSES, text)),
   });
-  const of = (days: number): { patientId: string; date: Day } => ({
-    patientId: patient.id,
-    date: shiftDay(baseline, { days }),
-  });
-  const visits = [...groupBy(rows, row => row.day)].map(([day, ofDay]) =>
-    aVisit({ ...of(day), type: day ? 'review' : 'consult', measurements: ofDay.flatMap(measurementsOf) }),
-  );
+  const patientId = patient.id;
+  const visits = new Map<number | undefined, VisitInput>();
+  for (const [day, ofDay] of groupBy(rows, row => row.day)) {
+    const measurements = ofDay.flatMap(measurementsOf);
+    visits.set(day, aVisit({ patientId, date: dateOf(day), type: day ? 'review' : 'consult', measurements }));
+  }
   const injections = rows
     .filter(row => row.injection)
-    .map(({ day, eye }) => aProcedure({ ...of(day), eye, type: INJECTION }));
-
-  await savePatient(db, patient, ENTITLED);
-  await saveVisits(db, visits);
-  await putRecords(db, 'procedure', injections);
+    .map(({ day, eye }) =>
+      aProcedure({
+        patientId,
+        date: dateOf(day),
+        eye,
+        type: INJECTION,
+        // An eye is measured before its injection, and next at its following visit.
+        preVisitId: visits.get(day)?.id ?? null,
+        postVisitId: visits.get(rows.find(row => row.eye === eye && row.day > day)?.day)?.id ?? null,
+      }),
+    );
+  return [{ patient, visits: [...visits.values()], injections }];
 }
 
 /** Adds a cohort through the app's record services: all of it, or none. */
 export const loadCohort = (db: Db, rows: CohortRow[], today: Day): Promise<void> =>
   atomically(db, async trx => {
-    for (const ofPatient of groupBy(rows, row => fold(row.patient)).values()) {
-      if (ofPatient[0]) await loadPatient(trx, ofPatient[0], ofPatient, today);
+    const waiting = [...groupBy(rows, row => fold(row.patient)).values()];
+    while (waiting.length) {
+      const batch = waiting.splice(0, PATIENTS_PER_BATCH).flatMap(ofPatient => seriesOf(ofPatient, today));
+      const visits = batch.flatMap(series => series.visits);
+      const injections = batch.flatMap(series => series.injections);
+      for (const { patient } of batch) await savePatient(trx, patient, ENTITLED);
+      await saveVisits(trx, visits);
+      await putRecords(trx, 'procedure', injections);
     }
   });

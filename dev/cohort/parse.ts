@@ -82,11 +82,16 @@ export function parseCohort(csv: string): CohortRow[] {
   const { delimiter } = parse(lines[headerAt] ?? '').meta;
   const [header = [], ...rows] = parse<string[]>(lines.slice(headerAt).join('\n'), { delimiter }).data;
   const names = header.map(fold);
+  const unclear = COLUMNS.find(column => names.filter(name => name === column).length !== 1);
+  if (unclear) throw new Refusal(`The header needs exactly one column named "${unclear}"`);
+  const cellsNeeded = Math.max(...COLUMNS.map(column => names.indexOf(column))) + 1;
 
   return rows.flatMap((cells, index) => {
     const line = headerAt + index + 2;
     if (!cells.join('').trim()) return [];
     if (cells.slice(names.length).join('').trim()) throw new Refusal(`Line ${line} has more cells than the header`);
-    return readRow(column => tidy(cells[names.indexOf(column)] ?? '').replace(/^(n\/?a|null|-)$/i, ''), line);
+    // A lost separator would move every later value into the wrong column.
+    if (cells.length < cellsNeeded) throw new Refusal(`Line ${line} has fewer cells than the header`);
+    return readRow(column => tidy(cells[names.indexOf(column)] ?? '').replace(/^(n\/?a|nan|null|-)$/i, ''), line);
   });
 }
