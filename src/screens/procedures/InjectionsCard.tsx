@@ -10,7 +10,6 @@ import { useToday } from '../../hooks/useToday';
 import type { Procedure } from '../../types/records';
 import { formatFromToday, formatMonth } from '../../utils/calendar';
 import { summariseInjections } from '../../utils/procedures';
-import { counted } from '../../utils/text';
 
 /** Each eye's course of injections, and the way to add its next one. */
 export function InjectionsCard({
@@ -31,7 +30,9 @@ export function InjectionsCard({
           if (!course) return <Text variant="quiet">No injections recorded</Text>;
           return (
             <>
-              <Text variant="heading">{counted(course.count, 'injection')}</Text>
+              <Text variant="label">
+                <Text variant="figure">{course.count}</Text> {course.count === 1 ? 'injection' : 'injections'}
+              </Text>
               <Text variant="label">Last: {formatFromToday(course.last, today)}</Text>
               <Text variant="caption">First: {formatMonth(course.first)}</Text>
               <Button
