@@ -9,13 +9,23 @@ const TRANSFORMED = [
   'jose',
 ];
 
+const babel = platform => ({
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: [require.resolve('./test/importAsRequire')] },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')}))`],
+});
+
 const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')}))`],
+  ...babel(platform),
 });
 
 module.exports = {
@@ -24,5 +34,6 @@ module.exports = {
     project('ios', ['**/*.test.ts?(x)']),
     // Rules and SQL are the same on both phones. Screens and device modules are not.
     project('android', ['**/*.test.tsx', '**/services/device/**/*.test.ts']),
+    { displayName: 'functions', roots: ['<rootDir>/supabase/functions'], ...babel('web') },
   ],
 };

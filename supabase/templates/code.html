@@ -1,0 +1,2 @@
+<p>Your Eyefolk code: <strong>{{ .Token }}</strong></p>
+<p>Type it into the app. If you did not ask for it, ignore this message.</p>
