@@ -19,6 +19,6 @@ export type PurchaseOutcome =
 export interface Billing {
   getProduct(): Promise<Product>;
   purchase(): Promise<PurchaseOutcome>;
-  /** The store account's receipt for the upgrade, if it has one. */
+  /** The store account's latest receipt for the upgrade, even a refunded one. It runs unasked, so it must not prompt. */
   restore(): Promise<Receipt | null>;
 }
