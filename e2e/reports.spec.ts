@@ -1,8 +1,8 @@
 import { reportHtml } from '../src/services/reports/reportHtml';
 import { paperFor } from '../src/utils/reports/paper';
-import { MARKUP, saveGlaucomaPatient, saveInjectedPatient } from '../test/reportSamples';
+import { MARKUP, saveGlaucomaPatient, saveInjectedPatient, saveOneVisit } from '../test/reportSamples';
 import { doubleTextSize, expectAccessible, expectNothingClipped } from './support/access';
-import { back, button, expect, tab, test, text } from './support/app';
+import { button, expect, tab, test, text } from './support/app';
 import { pdfOf, printedPdf } from './support/pdf';
 import { startSeeded } from './support/seed';
 
@@ -42,23 +42,26 @@ test('195 readings and 73 injections print on one page', async ({ page }) => {
   expectInOrder(pdf.text, ['Right eye 37 injections', 'Left eye 36 injections', 'Endophthalmitis']);
 });
 
-test('visit and procedure reports print the header and the findings as typed', async ({ page }) => {
-  await openPatient(page);
+const HEADER = ['Мария Иванова', 'Born 3 Apr 1952', 'ID A-1042', 'Penicillin'];
+
+test('a visit report prints the header and the findings as typed', async ({ page }) => {
+  await openPatient(page, saveOneVisit);
   await button(page, /^Report/)
     .first()
     .click();
-  const header = ['Мария Иванова', 'Born 3 Apr 1952', 'ID A-1042', 'Penicillin'];
   const findings = ['6/6 Corrected 6/60 Corrected', 'Nuclear sclerosis', MARKUP, '<img src="scan.png">', 'RNFL 71'];
-  expectInOrder((await printedPdf(page, 'Share')).text, [...header, ...findings]);
+  expectInOrder((await printedPdf(page, 'Share')).text, [...HEADER, ...findings]);
   await expectAccessible(page);
+});
 
-  await back(page);
+test('a procedure report prints the values before and after', async ({ page }) => {
+  await openPatient(page);
   await tab(page, 'Procedures').click();
   await button(page, /^Report/)
     .first()
     .click();
   const details = ['Phacoemulsification', 'Right eye', 'Topical', 'Corneal oedema', '6/24, 24 mmHg', '6/7.5, 18 mmHg'];
-  expectInOrder((await printedPdf(page)).text, [...header, ...details]);
+  expectInOrder((await printedPdf(page)).text, [...HEADER, ...details]);
 });
 
 test('every page of a long table has its headings, its subject and its number', async ({ context }) => {

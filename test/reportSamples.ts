@@ -89,6 +89,13 @@ export async function saveGlaucomaPatient(db) {
   return { patientId, visitId: lastVisit.id, procedureId: cataract.id };
 }
 
+/** The same person with nothing but the last clinic visit to report on. */
+export async function saveOneVisit(db) {
+  const { visitId } = await saveGlaucomaPatient(db);
+  await db.deleteFrom('procedure').execute();
+  await db.deleteFrom('visit').where('id', '!=', visitId).execute();
+}
+
 /** 195 acuities and 73 injections, with the eyes seen on different days. */
 export async function saveInjectedPatient(db) {
   const { id: patientId } = await savePatient(db, aPatient({ name: 'Tom Fictional', relation: 'Father' }), true);

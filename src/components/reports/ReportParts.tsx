@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../theme/scales';
 import { themed } from '../../theme/themed';
+import { useTextScale } from '../../theme/typeface';
 import type { Report, ReportFact, ReportFigure } from '../../utils/reports/model';
 import { Column, Row } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
+
+const NARROWEST_FIGURE = 136;
 
 export function ReportHead({ report }: { report: Report }): ReactElement {
   return (
@@ -36,10 +39,11 @@ export function FactLine({ label, text, alert }: ReportFact): ReactElement {
 
 export function Figures({ figures }: { figures: ReportFigure[] }): ReactElement {
   const styles = useStyles();
+  const flexBasis = NARROWEST_FIGURE * useTextScale();
   return (
     <Row wrap style={styles.figures}>
       {figures.map(({ value, label, note }) => (
-        <View key={label} accessible style={styles.figure}>
+        <View key={label} accessible style={[styles.figure, { flexBasis }]}>
           <Text variant="heading">{value}</Text>
           <Text variant="label">{label}</Text>
           {note ? <Text variant="caption">{note}</Text> : null}
@@ -55,7 +59,6 @@ const useStyles = themed(({ accent, wash }) => ({
   figures: { alignItems: 'stretch' },
   figure: {
     flexGrow: 1,
-    minWidth: '45%',
     maxWidth: '100%',
     padding: 10,
     borderRadius: RADIUS.field,

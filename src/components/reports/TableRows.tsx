@@ -62,12 +62,13 @@ export function StackedRow({ columns, cells: [first = '', ...rest] }: RowProps):
   );
 }
 
-/** The same without the headings: "Timolol", then "Both eyes · 1 drop". */
+/** The same without the headings: "Timolol", then "Both eyes · 1 drop", then the last cell on a quiet line. */
 export function ProseRow({ cells: [first = '', ...rest] }: RowProps): ReactElement {
   return (
     <View accessible style={useStyles().row}>
       <Cell strong cell={first} />
-      <Text>{dotted(...rest.map(inWords))}</Text>
+      <Text>{dotted(...rest.slice(0, -1).map(inWords))}</Text>
+      <Text variant="quiet">{inWords(rest.at(-1))}</Text>
     </View>
   );
 }

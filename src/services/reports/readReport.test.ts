@@ -41,7 +41,7 @@ describe('the summary', () => {
     expect(rowsOf(report, 'Latest acuity')[0]).toEqual(['14 Aug 2023', '6/6 (Corrected)', '6/60 (Corrected)']);
     expect(rowsOf(report, 'Latest IOP in clinic')).toHaveLength(5);
     expect(rowsOf(report, 'Latest IOP in clinic')[0]).toEqual(['14 Aug 2023', '12 mmHg (GAT)', '28 mmHg (GAT)']);
-    expect(rowsOf(report, 'Latest IOP at home')[0]).toEqual(['16 Dec 2023 · 08:30', '21 mmHg', 'Not measured']);
+    expect(rowsOf(report, 'Latest IOP at home')[0]).toEqual(['16 Dec 2023, 08:30', '21 mmHg', 'Not measured']);
     expect(rowsOf(report, 'Highest IOP, target')).toEqual([
       ['Highest in clinic', '32 mmHg (14 Feb 2020) amber', '30 mmHg (14 Feb 2020)'],
       ['Highest at home', '34 mmHg (12 Dec 2023) amber', 'Not measured'],

@@ -23,7 +23,7 @@ function valueOfReading(reading: Measurement, unit: AcuityUnit): ReportValue {
   return { text, note: dotted(scale, asEntered, methodOf(reading)) };
 }
 
-const whenOf = ({ date, time }: Reading): string => dotted(formatDay(date), time);
+const whenOf = ({ date, time }: Reading): string => (time ? `${formatDay(date)}, ${time}` : formatDay(date));
 
 const eyeRow = (heading: string, cellOf: (eye: Eye) => ReportCell): ReportCell[] => [heading, ...EYES.map(cellOf)];
 
