@@ -17,7 +17,7 @@ export const SceneView = memo(function SceneView({ scene, scheme }: Props): Reac
   const paint = (tone?: Tone): string => (tone ? PALETTES[scheme ?? deviceScheme][tone] : 'none');
   return (
     <View accessible role="img" aria-label={scene.description}>
-      <Svg width={scene.width} height={scene.height} viewBox={viewBoxOf(scene)}>
+      <Svg aria-hidden width={scene.width} height={scene.height} viewBox={viewBoxOf(scene)}>
         {scene.shapes.map((shape, index) => (
           <Path
             key={index}
