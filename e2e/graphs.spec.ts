@@ -72,7 +72,7 @@ test('check 3: two visits plot as two points a chart, at logMAR 0.30 and 0.00', 
   await expect(card(page, 'Visual acuity')).toContainText('logMAR 0.00');
 
   await acuity.click({ position: { x: 90, y: 60 } });
-  await button(page, 'Open visit of 3 Apr 2024. Right eye, 3 Apr 2024, 6/12, logMAR 0.30').click();
+  await button(page, /^3 Apr 2024 Open visit Right eye 6\/12 logMAR 0.30/).click();
   await expect(field(page, 'Right eye acuity')).toHaveValue('6/12');
   await back(page);
 

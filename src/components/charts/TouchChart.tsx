@@ -14,8 +14,15 @@ interface Props {
   onPick: (visitId: string) => void;
 }
 
+/** Where a touch began, and what it has turned out to be. */
+interface Touch {
+  pageX: number;
+  pageY: number;
+  kind: 'tap' | 'slide' | 'scroll';
+}
+
 const HALO = 20;
-const SLIDE_FROM = 8;
+const LONGEST_TAP = 8;
 const FLATTEST_PLOT = 0.4;
 
 /** A chart on which a tap, or a slide sideways, picks the nearest visit. A slide up or down is left to scroll. */
@@ -26,40 +33,42 @@ export function TouchChart({ spec, width, visitId, onPick }: Props): ReactElemen
     const plotHeight = Math.round(Math.max(USUAL_PLOT_HEIGHT * Math.sqrt(textScale), width * FLATTEST_PLOT));
     return chartScene(spec, { width, plotHeight, textScale });
   }, [spec, width, textScale]);
-  const touch = useRef({ pageX: 0, pageY: 0, sliding: false });
+  const touch = useRef<Touch>({ pageX: 0, pageY: 0, kind: 'tap' });
   if (!scene) return null;
 
   const pick = ({ nativeEvent }: GestureResponderEvent): void =>
     onPick(nearestReading(scene.points, { x: nativeEvent.locationX, y: nativeEvent.locationY }).visitId);
 
   function begin({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    touch.current = { pageX, pageY, sliding: false };
+    touch.current = { pageX, pageY, kind: 'tap' };
   }
 
   function move(event: GestureResponderEvent): void {
     const sideways = Math.abs(event.nativeEvent.pageX - touch.current.pageX);
     const upOrDown = Math.abs(event.nativeEvent.pageY - touch.current.pageY);
-    if (sideways > Math.max(SLIDE_FROM, upOrDown)) touch.current.sliding = true;
-    if (touch.current.sliding) pick(event);
+    if (touch.current.kind === 'tap' && Math.max(sideways, upOrDown) > LONGEST_TAP) {
+      touch.current.kind = sideways > upOrDown ? 'slide' : 'scroll';
+    }
+    if (touch.current.kind === 'slide') pick(event);
   }
 
   const picked = scene.points.filter(point => point.reading.visitId === visitId);
   const { top, bottom } = scene.plot;
   return (
-    <View
+    <SceneView
+      scene={scene}
       onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => !touch.current.sliding}
+      onResponderTerminationRequest={() => touch.current.kind !== 'slide'}
       onResponderGrant={begin}
       onResponderMove={move}
-      onResponderRelease={pick}
+      onResponderRelease={event => touch.current.kind === 'tap' && pick(event)}
       style={styles.surface}
     >
-      <SceneView scene={scene} />
       {picked[0] && <View style={[styles.cursor, { left: picked[0].x, top, height: bottom - top }]} />}
       {picked.map(({ x, y, reading }) => (
         <View key={reading.id} style={[styles.halo, { left: x, top: y }]} />
       ))}
-    </View>
+    </SceneView>
   );
 }
 

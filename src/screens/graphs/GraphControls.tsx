@@ -18,20 +18,22 @@ export function GraphControls({ shown }: { shown: DayRange }): ReactElement {
   const custom = typeof range !== 'string';
   return (
     <Column gap={0} style={styles.controls}>
-      <Row wrap gap={0} style={styles.chips}>
-        <ChipGroup role="radiogroup" label="Date range">
-          {PRESETS.map(preset => (
-            <Chip
-              key={preset}
-              role="radio"
-              label={RANGE_PRESETS[preset].label}
-              spoken={RANGE_PRESETS[preset].spoken}
-              chosen={preset === range}
-              onPress={() => changeGraphView({ range: preset })}
-            />
-          ))}
-          <Chip role="radio" label="Custom" chosen={custom} onPress={() => setChoosing(true)} />
-        </ChipGroup>
+      <Row gap={6}>
+        <Column fill>
+          <ChipGroup scroll role="radiogroup" label="Date range">
+            {PRESETS.map(preset => (
+              <Chip
+                key={preset}
+                role="radio"
+                label={RANGE_PRESETS[preset].label}
+                spoken={RANGE_PRESETS[preset].spoken}
+                chosen={preset === range}
+                onPress={() => changeGraphView({ range: preset })}
+              />
+            ))}
+            <Chip role="radio" label="Custom" chosen={custom} onPress={() => setChoosing(true)} />
+          </ChipGroup>
+        </Column>
         <Chip role="checkbox" label="Table" chosen={table} onPress={() => changeGraphView({ table: !table })} />
       </Row>
       {custom && <Text variant="caption">{formatRange(range)}</Text>}
@@ -40,4 +42,4 @@ export function GraphControls({ shown }: { shown: DayRange }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingBottom: 4 }, chips: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ controls: { paddingBottom: 4 } });

@@ -6,22 +6,19 @@ import { Row } from '../../components/layout';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useOpenSitting } from '../../hooks/graphs/useOpenSitting';
-import { useAcuityUnit } from '../../hooks/usePreferences';
 import { RADIUS } from '../../theme/scales';
 import { themed } from '../../theme/themed';
 import { EYES } from '../../types/records';
 import { formatDay } from '../../utils/calendar';
-import { speakOpening, speakReading, type Sitting } from '../../utils/charts/readOut';
+import type { Sitting } from '../../utils/charts/readOut';
 import { dotted } from '../../utils/text';
 import { ReadingLine } from './ReadingLine';
 
 /** The visit under a chart's cursor. It sits above the chart, clear of the finger, and opens the visit. */
 export function ReadOut({ sitting }: { sitting: Sitting }): ReactElement {
   const styles = useStyles();
-  const unit = useAcuityUnit();
-  const spoken = [speakOpening(sitting), ...sitting.readings.map(reading => speakReading(reading, unit))].join('. ');
   return (
-    <Tappable aria-label={spoken} aria-live="polite" onPress={useOpenSitting(sitting)} style={styles.box}>
+    <Tappable aria-live="polite" onPress={useOpenSitting(sitting)} style={styles.box}>
       <View style={[styles.line, styles.head]}>
         <Text variant="tag">{dotted(formatDay(sitting.date), sitting.time)}</Text>
         <Row gap={2} style={styles.link}>

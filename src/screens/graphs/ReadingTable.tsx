@@ -11,7 +11,7 @@ import { themed } from '../../theme/themed';
 import { useTextScale } from '../../theme/typeface';
 import { EYES, type Eye, type Reading } from '../../types/records';
 import { formatDay } from '../../utils/calendar';
-import { speakOpening, speakReading, type Sitting } from '../../utils/charts/readOut';
+import { speakReading, type Sitting } from '../../utils/charts/readOut';
 import { dotted } from '../../utils/text';
 import { ReadingLine } from './ReadingLine';
 
@@ -26,7 +26,7 @@ export function TableHead(): ReactElement {
 export const TableRow = memo(function TableRow({ sitting, last }: { sitting: Sitting; last: boolean }): ReactElement {
   const styles = useStyles();
   const date = (
-    <Tappable aria-label={speakOpening(sitting)} onPress={useOpenSitting(sitting)} style={styles.date}>
+    <Tappable accessibilityHint="Opens this record" onPress={useOpenSitting(sitting)} style={styles.date}>
       <Text variant="tag" tone="accentText">
         {formatDay(sitting.date)}
       </Text>

@@ -12,6 +12,7 @@ export const FULL_MARK_SIZE = 9;
 const SMALLEST_HOLLOW_SIZE = 8;
 /** A square looks larger than a circle of its width. */
 const SQUARE_TO_CIRCLE = 0.74;
+const HOME_TO_CLINIC = 0.6;
 
 export function markStyleOf(reading: Reading): MarkStyle {
   if (reading.home) return 'home';
@@ -40,7 +41,7 @@ export function marks(points: readonly Point[], eye: Eye, style: MarkStyle, size
     case 'solid':
       return [layer(size * ratio, tone)];
     case 'home':
-      return [{ ...layer((size * ratio) / 2, tone), opacity: 0.75 }];
+      return [{ ...layer(size * ratio * HOME_TO_CLINIC, tone), opacity: 0.75 }];
     case 'unaided':
       return [layer(hollow + 1.5, tone), layer(hollow - 2, 'card')];
     case 'pinhole':

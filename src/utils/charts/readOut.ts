@@ -64,7 +64,3 @@ export function speakReading(reading: Reading, unit: AcuityUnit): string {
   const mark = { solid: '', unaided: 'unaided', pinhole: 'pinhole', home: 'at home' }[markStyleOf(reading)];
   return [EYE_NAMES[reading.eye], formatDay(reading.date), value, mark, reading.time].filter(Boolean).join(', ');
 }
-
-/** The name of the button that opens it. */
-export const speakOpening = ({ home, date, time }: Sitting): string =>
-  `Open ${home ? 'home reading' : 'visit'} of ${formatDay(date)}${time ? `, ${time}` : ''}`;

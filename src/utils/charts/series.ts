@@ -17,7 +17,7 @@ const UNDER_A_SQUARE = 1.5;
 /** Home marks in one cell of this size cover each other. */
 const COVERING_CELL = 2;
 /** Among many home marks, those in a crowded cell are drawn fine and pale, so that the lines and the peaks show. */
-const CLOUD = { marksAbove: 60, cell: 16, perCellAbove: 3, markSize: 5.5, opacity: 0.35 };
+const CLOUD = { marksAbove: 60, cell: 16, perCellAbove: 3, markSize: 4.5, opacity: 0.35 };
 const CELLS_PER_COLUMN = 10_000;
 
 export const plotReadings = (readings: readonly Reading[], xOf: TimeScale, yOf: ValueScale): PlottedReading[] =>
