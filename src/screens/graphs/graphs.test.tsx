@@ -86,7 +86,8 @@ test('a tap reads out the nearest visit and leads to it, but a scroll does not',
   expect(screen.getByText('16 mmHg')).toBeOnTheScreen();
   touch('responderGrant', 500);
   touch('responderRelease', 500);
-  await press(/3 Apr 2024.*Open visit/);
+  expect(screen.getByText('24 mmHg')).toBeOnTheScreen();
+  await press('Open visit');
   expect(screen.getByLabelText('Left eye IOP')).toHaveDisplayValue('24');
 });
 
