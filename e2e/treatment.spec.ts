@@ -92,15 +92,18 @@ test('a cataract case takes its pre-op visit, then day one, then the later post-
 });
 
 async function visitEachScreen(page, check) {
-  async function checkBehind(name, shownButton) {
-    await button(page, name).click();
+  async function checkWith(shownButton) {
     await expect(button(page, shownButton)).toBeVisible();
     await check(page);
+  }
+  async function checkBehind(name, shownButton) {
+    await button(page, name).click();
+    await checkWith(shownButton);
   }
   await openPatient(page);
   await addVisit(page, '1 Mar 2024', { 'Left eye acuity': '6/60' });
   await addMedication(page, 'Dorzolamide + timolol (Cosopt)', ['Both eyes', 'Twice a day']);
-  await check(page);
+  await checkWith(/^Dorzolamide/);
   await checkBehind(/^Stop Dorzolamide/, 'Close');
   await answer(page, 'Close');
   await checkBehind(/^Change Dorzolamide/, 'Save');
@@ -108,14 +111,14 @@ async function visitEachScreen(page, check) {
 
   await addProcedure(page, '3 Apr 2024', ['Left eye', PHACO]);
   await addProcedure(page, '1 Mar 2024', ['Left eye', ...EYLEA]);
-  await check(page);
+  await checkWith(/^Intravitreal/);
   await checkBehind(/^Phacoemulsification/, 'Save');
   await checkBehind(/^Pre-op visit/, 'Close');
   await answer(page, 'Close');
   await back(page);
 
   await addNote(page, 'OCT: central thickness 412', ['Investigation']);
-  await check(page);
+  await checkWith(/^Investigation note/);
   await checkBehind(/^Investigation note/, 'Save');
 }
 
