@@ -20,6 +20,10 @@ export default defineConfig({
   ],
   webServer: [
     { command: `sirv dist-cloud --single --dev --quiet --host 127.0.0.1 --port ${release}`, port: release },
-    { command: `expo start --localhost --port ${development}`, port: development, env: { CI: '1' } },
+    {
+      command: `expo start --localhost --port ${development}`,
+      port: development,
+      env: { CI: '1', EXPO_NO_METRO_LAZY: '1' },
+    },
   ].map(server => ({ ...server, cwd: '../..' })),
 });

@@ -11,6 +11,9 @@ export interface Request<Name> {
   clear: () => void;
 }
 
+/** A finished call may hold a password. At 0, one that outlives its screen would be polled without a pause. */
+const FORGET_MS = 250;
+
 /** Calls to the server from one screen, one at a time. */
 export function useRequest<Name extends string>(): Request<Name> {
   // A ref, because the second tap of a double tap arrives before the next render.
@@ -19,7 +22,7 @@ export function useRequest<Name extends string>(): Request<Name> {
     mutationFn: ({ work }: { name: Name; work: () => Promise<unknown> }) => work(),
     // Offline, a call must fail and say so, not wait for the network.
     networkMode: 'always',
-    gcTime: 0,
+    gcTime: FORGET_MS,
   });
   return {
     busy: isPending ? variables.name : null,

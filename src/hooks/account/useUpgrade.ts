@@ -14,7 +14,7 @@ export interface Upgrade extends Pick<Request<'buy' | 'restore'>, 'busy' | 'fail
   product: Product | undefined;
   /** Why nothing can be bought. */
   unavailable: string | null;
-  /** How the last purchase or restore ended, if not with the upgrade. */
+  /** How the last purchase or restore ended. */
   outcome: string | null;
   buy: () => void;
   restore: () => void;
@@ -22,8 +22,8 @@ export interface Upgrade extends Pick<Request<'buy' | 'restore'>, 'busy' | 'fail
 
 const UNCONFIRMED = 'The store has your purchase, but it is not confirmed yet. Try Restore purchases later.';
 
-function describe({ entitled, refunded }: Standing): string | null {
-  if (entitled) return null;
+function describe({ entitled, refunded }: Standing): string {
+  if (entitled) return 'Your purchase is confirmed.';
   return refunded ? 'The purchase was refunded.' : 'No purchase was found for this account.';
 }
 
@@ -36,9 +36,10 @@ export function useUpgrade(): Upgrade {
     queryFn: billing ? () => billing.getProduct() : skipToken,
   });
 
-  async function purchase(store: Billing): Promise<string | null> {
+  async function purchase(store: Billing): Promise<string> {
     // Nobody pays twice, or while the server is out of reach.
-    if (honour(await readStanding()).entitled) return null;
+    const standing = honour(await readStanding());
+    if (standing.entitled) return describe(standing);
     const result = await store.purchase();
     if (result.status === 'cancelled') return 'Purchase cancelled. You have not been charged.';
     if (result.status === 'failed') throw new Refusal(result.message);
@@ -50,7 +51,7 @@ export function useUpgrade(): Upgrade {
     }
   }
 
-  function start(name: 'buy' | 'restore', work: () => Promise<string | null>): void {
+  function start(name: 'buy' | 'restore', work: () => Promise<string>): void {
     setOutcome(null);
     void run(name, work, setOutcome);
   }

@@ -45,7 +45,7 @@ function UpgradeSheet(): ReactElement {
       onClose={closeUpgrade}
     >
       <Card style={styles.points}>
-        <IconRow icon="infinite" title={`No limit on ${many}`} detail="One purchase, for every device you sign in on" />
+        <IconRow icon="infinite" title={`No limit on ${many}`} detail="One purchase, for all your devices" />
         {!entitled && (
           <IconRow
             icon="create-outline"
