@@ -14,3 +14,10 @@ export function rememberBackup(
   const ownBackups = { ...useSettings.getState().ownBackups, [placeId]: id };
   changeSettings({ lastBackupAt: createdAt, passphraseCheck, ownBackups });
 }
+
+/** Later backups take the restored archive's passphrase, unless it is an old one's, which may since have been changed. */
+export function rememberRestore(placeId: string, archive: Omit<Archive, 'bytes'>, check: PassphraseCheck): void {
+  const { lastBackupAt, passphraseCheck } = useSettings.getState();
+  const isOld = archive.createdAt < (lastBackupAt ?? '');
+  rememberBackup(placeId, archive, isOld && passphraseCheck ? passphraseCheck : check);
+}

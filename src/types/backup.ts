@@ -26,8 +26,6 @@ export interface BackupPlace {
     /** The button that calls `read`. */
     read: string;
   };
-  /** Asked before any work on a backup. False stops it without a message. */
-  approve?(): Promise<boolean>;
   /** True once the archive is stored whole, and false if the user backed out. */
   write(archive: Archive): Promise<boolean>;
   /** Offered after `write`, to pass a copy on. */

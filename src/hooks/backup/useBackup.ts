@@ -41,8 +41,6 @@ export function useBackup(place: BackupPlace): Backup {
     onSubmit: ({ passphrase }, { setFieldError }) =>
       job.run(
         async begin => {
-          begin('Getting ready');
-          if (place.approve && !(await place.approve())) return;
           const key = await keyForBackup(passphrase, known, archiveTools, begin('Making the key'));
           const archive = await writeArchive(db, key, archiveTools, begin('Encrypting the records'));
           begin(place.words.writing);

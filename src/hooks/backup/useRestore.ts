@@ -8,9 +8,8 @@ import { openArchive, type OpenedArchive } from '../../services/backup/openArchi
 import { replaceRecords } from '../../services/backup/replaceRecords';
 import { archiveTools } from '../../services/device/archiveTools';
 import { countRecords, totalOf } from '../../services/records/everything';
-import { rememberBackup } from '../../stores/backups';
+import { rememberRestore } from '../../stores/backups';
 import { ask, toast } from '../../stores/prompts';
-import { useSettings } from '../../stores/settings';
 import type { BackupPlace, PassphraseCheck, RecordCounts } from '../../types/backup';
 import { readContainer, type Container } from '../../utils/backup/container';
 import { knownPassphraseSchema } from '../../utils/backup/passphrase';
@@ -94,8 +93,7 @@ function useReplace(place: BackupPlace, job: Job, swapping: boolean): Restore['r
       const { archive, check, here } = comparison;
       if (totalOf(here) > 0 && !(await confirm(comparison))) return;
       await replaceRecords(db, archive, begin('Restoring the records'));
-      // An old file must not bring back a passphrase that has since been changed.
-      rememberBackup(place.id, archive, useSettings.getState().passphraseCheck ?? check);
+      rememberRestore(place.id, archive, check);
       await reads.resetQueries();
       setRestored(true);
     });

@@ -43,13 +43,14 @@ function PassphraseForm({ place, backup }: Props & { backup: Backup }): ReactEle
     <FormikProvider value={formik}>
       <FormScroll>
         <Text tone="quiet">{place.words.backupIntro}</Text>
-        <PassphraseFields isNew={choosing} />
-        {choosing ? (
+        {choosing && (
           <Notice
             mood="amber"
             message="Your passphrase cannot be recovered, and nobody can open the backup without it. Write it down somewhere safe."
           />
-        ) : (
+        )}
+        <PassphraseFields isNew={choosing} />
+        {!choosing && (
           <Button compact kind="quiet" label="Forgot passphrase?" disabled={!!job.progress} onPress={chooseAnother} />
         )}
       </FormScroll>

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useModeWords } from '../../hooks/usePreferences';
+import { useIsTight } from '../../theme/tight';
 import type { RecordCounts } from '../../types/backup';
 import type { RecordKind } from '../../types/records';
 import { formatCount } from '../../utils/text';
@@ -42,8 +43,8 @@ function Line({ name, cells, heading }: { name: string; cells: [string, string];
       gap={0}
       {...(heading ? { 'aria-hidden': true } : { accessible: true, role: 'group', 'aria-label': spoken })}
     >
-      <Text style={styles.name}>{name}</Text>
-      <Row style={styles.cells}>
+      <Text>{name}</Text>
+      <Row style={useIsTight() ? styles.below : styles.beside}>
         {cells.map((cell, index) => (
           <Text key={index} variant={heading ? 'caption' : 'strong'} style={styles.cell}>
             {cell}
@@ -55,7 +56,7 @@ function Line({ name, cells, heading }: { name: string; cells: [string, string];
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1 },
-  cells: { width: '60%', marginLeft: 'auto' },
+  beside: { width: '60%', marginLeft: 'auto' },
+  below: { width: '100%' },
   cell: { flex: 1, textAlign: 'right' },
 });

@@ -22,6 +22,7 @@ jest.mock('@noble/hashes/argon2.js', () => jest.requireActual('../../../test/moc
 const OLD_PASSPHRASE = 'an earlier passphrase';
 const twice = passphrase => ({ Passphrase: passphrase, 'Repeat passphrase': passphrase });
 const withOldPassphrase = async () => ({
+  lastBackupAt: new Date().toISOString(),
   passphraseCheck: (await keyForBackup(OLD_PASSPHRASE, null, archiveTools)).check,
 });
 

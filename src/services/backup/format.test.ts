@@ -138,6 +138,7 @@ test.each([
   ['falls short of its stated size', [{ size: 100 }], 'not the size that it states'],
   ['states a huge chunk', [{ size: 2 ** 40 }], 'at most 16 MB in one record'],
   ['states a huge total', Array(65).fill({ size: 16 * MIB }), 'at most 1,024 MB before compression'],
+  ['crowds one chunk', [{ content: Buffer.from(`{"id":[${Array(1e5).fill(0)}]}`) }], 'too many records'],
   ['states a negative size', [{ size: -1 }], 'list of contents is not valid'],
   [
     'is not JSON',

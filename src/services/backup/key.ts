@@ -46,7 +46,7 @@ export async function keyForBackup(
   const recipe = known?.recipe ?? { ...LEAST_KEY_COST, salt: bytesToHex(tools.randomBytes(16)) };
   const key = await deriveKey(passphrase, recipe, tools, onProgress);
   if (known && key.check.proof !== known.proof) {
-    throw new WrongPassphrase('Wrong passphrase. Enter the one that your last backup has.');
+    throw new WrongPassphrase('Wrong passphrase. Enter the one that you set for backups.');
   }
   return key;
 }

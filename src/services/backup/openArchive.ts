@@ -21,6 +21,8 @@ export interface OpenedArchive {
   readInto(reader: ChunkReader): Promise<void>;
 }
 
+const YIELD_EVERY_CHUNKS = 20;
+
 export async function openArchive(
   container: Container,
   { cipher }: ArchiveKey,
@@ -42,6 +44,8 @@ export async function openArchive(
       if (entry.kind === 'preview') await reader.addPreview(entry.name, content);
       else await reader.addRecords(entry.kind, fromChunk(entry.kind, content));
       onRead?.((index + 1) / chunks.length);
+      // A browser decrypts without giving the screen a turn, so the progress would never be drawn.
+      if ((index + 1) % YIELD_EVERY_CHUNKS === 0) await new Promise(resolve => setTimeout(resolve));
     }
   }
 

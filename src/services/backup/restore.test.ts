@@ -73,6 +73,16 @@ test('a restore replaces every record, keeps their order, and leaves no old draf
   expect(await listPatients(db, 'ИВАНОВА', 0, 10)).toHaveLength(1);
 });
 
+test('a restore leaves every table, index and cascade in place', async () => {
+  const schema = () => sqlite.raw.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  const original = schema();
+  await restore(archive);
+  await restore(archive);
+  expect(schema()).toEqual(original);
+  sqlite.raw.exec('DELETE FROM patient');
+  expect(sqlite.raw.all('SELECT * FROM measurement')).toEqual([]);
+});
+
 test('a passphrase opens its backup however the keyboard composed it, but not in another case', async () => {
   const bytes = await backUp('caf\u00e9 au lait ');
   await expect(restore(bytes, { passphrase: 'cafe\u0301 au lait' })).resolves.toBeUndefined();

@@ -1,6 +1,7 @@
 import type { OnProgress } from '../../types/backup';
 import type { Db } from '../records/database';
-import { countRecords, deleteEverything, inBulk, totalOf } from '../records/everything';
+import { totalOf } from '../records/everything';
+import { refill } from '../records/refill';
 import { putRecords } from '../records/store';
 import type { OpenedArchive } from './openArchive';
 import type { ArchiveTools } from './tools';
@@ -19,18 +20,16 @@ export function swapIn(db: Db, archive: OpenedArchive, tools: ArchiveTools, onPr
   const withFreshPreview = <T extends object>(record: T): T =>
     'previewPath' in record ? { ...record, previewPath: renamed(String(record.previewPath)) } : record;
 
-  return inBulk(db, async trx => {
-    const total = totalOf(await countRecords(trx)) + totalOf(archive.counts);
+  function fill(trx: Db, onFilled: OnProgress): Promise<void> {
     let done = 0;
-    const advance = (rows: number): void => onProgress?.((done += rows) / (total || 1));
-
-    await deleteEverything(trx, advance);
-    await archive.readInto({
+    return archive.readInto({
       addPreview: (name, png) => tools.previews.write(renamed(name), png),
       async addRecords(kind, records) {
         await putRecords(trx, kind, records.map(withFreshPreview));
-        advance(records.length);
+        onFilled((done += records.length) / totalOf(archive.counts));
       },
     });
-  });
+  }
+
+  return refill(db, fill, onProgress);
 }

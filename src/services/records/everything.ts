@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { RecordCounts } from '../../types/backup';
 import type { RecordKind, Records } from '../../types/records';
-import { atomically, type Db } from './database';
+import type { Db } from './database';
 import { fromRow, RECORD_KINDS } from './rows';
 
-// The whole database, a page at a time, for backup and restore.
+// The whole database, a page at a time.
 
 const PAGE_ROWS = 1000;
 // One drawing's strokes can be as long as a page of other records.
@@ -42,29 +42,5 @@ export async function forEachPage<K extends RecordKind>(
     if (!last) return;
     await visit(rows.map(row => fromRow(kind, row)));
     after = last.rowid;
-  }
-}
-
-// Ids are random, so each row lands on another page of its indexes. SQLite's usual cache would reread most of them.
-const BULK_CACHE_KIB = 64_000;
-const USUAL_CACHE_KIB = 2_000;
-
-const setCache = (db: Db, kib: number): Promise<unknown> => sql`PRAGMA cache_size = ${sql.lit(-kib)}`.execute(db);
-
-/** One transaction that may write the whole database. */
-export async function inBulk(db: Db, work: (trx: Db) => Promise<void>): Promise<void> {
-  await setCache(db, BULK_CACHE_KIB);
-  // Whatever becomes of the cache, the caller must hear how the transaction ended.
-  await atomically(db, work).finally(() => setCache(db, USUAL_CACHE_KIB).catch(() => undefined));
-}
-
-/** Children go before their parents, so that nothing but drafts is left to cascade. */
-export async function deleteEverything(db: Db, onDeleted: (rows: number) => void): Promise<void> {
-  for (const table of RECORD_KINDS.map(kind => sql.id(kind)).reverse()) {
-    const deletePage = sql`DELETE FROM ${table} WHERE rowid IN (SELECT rowid FROM ${table} ORDER BY rowid LIMIT ${PAGE_ROWS})`;
-    for (let deleted = PAGE_ROWS; deleted === PAGE_ROWS;) {
-      deleted = Number((await deletePage.execute(db)).numAffectedRows);
-      onDeleted(deleted);
-    }
   }
 }

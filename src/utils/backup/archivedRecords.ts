@@ -1,3 +1,4 @@
+import { MAX_CHUNK_RECORDS } from '../../data/archiveLimits';
 import { ME } from '../../data/relations';
 import type { RecordCounts } from '../../types/backup';
 import type { RecordKind, Records } from '../../types/records';
@@ -11,6 +12,7 @@ export function fromChunk<K extends RecordKind>(kind: K, chunk: Uint8Array): Rec
   const shapes: Record<string, FieldShape> = SHAPES[kind];
   const columns: Record<string, unknown> = Object(fromJson(chunk));
   if (!Array.isArray(columns.id)) throw damaged(`its ${kind} records have no ids`);
+  if (columns.id.length > MAX_CHUNK_RECORDS) throw damaged('one of its parts has too many records');
   // Leaving the field out would lose what it holds without a word.
   const unknown = Object.keys(columns).find(field => !Object.hasOwn(shapes, field));
   if (unknown !== undefined) throw fromNewerApp(`its ${kind} records have “${unknown.slice(0, 40)}”`);
