@@ -7,6 +7,15 @@ import type { Tables } from './rows';
 /** The database, or a transaction on it. Inside a transaction use only its handle: the database waits for it. */
 export type Db = Kysely<Tables>;
 
+// Each page read from the file is a call out of SQLite, and audits read them by the thousand: so pages are large, and
+// up to 64 MiB of those that were needed stay cached. Sorting in memory also keeps records out of temporary files.
+const PRAGMAS = `
+  PRAGMA page_size = 8192;
+  PRAGMA cache_size = -65536;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;`;
+
 /** Runs `work` in one transaction, joining the caller's if there is one. */
 export const atomically = <T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> =>
   db.isTransaction ? work(db) : db.transaction().execute(work);
@@ -24,7 +33,7 @@ async function migrate(db: Db, handle: SqliteHandle): Promise<void> {
 
 /** Brings an open SQLite file up to date. A file that cannot be read is left as it is. */
 export async function connect(handle: SqliteHandle): Promise<Db> {
-  await handle.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  await handle.execAsync(PRAGMAS);
   const db = new Kysely<Tables>({ dialect: dialectFor(handle) });
   await migrate(db, handle);
   return db;

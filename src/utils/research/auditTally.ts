@@ -1,16 +1,16 @@
 import { SURGEON_ROLE_NAMES } from '../../data/labels';
 import { COMPLICATIONS } from '../../data/terms';
-import type { AuditSummary, Tally } from '../../types/audit';
+import type { AuditSummary, MeanChange, Tally } from '../../types/audit';
 import type { Procedure } from '../../types/records';
 import { groupBy } from '../collections';
 import { realComplications } from '../procedures';
 import { fold, spelledAsIn } from '../text';
 
-/** Cases that have the same role and the same complications. */
-export interface CaseGroup extends Pick<Procedure, 'role' | 'complications'> {
-  count: number;
-  unlinked: number;
-}
+type CaseCount = 'count' | 'unlinked' | 'acuities' | 'lowVision' | 'mixed' | 'pressures';
+type Sum = CaseCount | 'acuityChange' | 'pressureChange';
+
+/** Sums over the cases that have the same role and the same complications. */
+export type CaseGroup = Pick<Procedure, 'role' | 'complications'> & Record<Sum, number>;
 
 const total = (items: readonly { count: number }[]): number => items.reduce((sum, item) => sum + item.count, 0);
 
@@ -26,10 +26,16 @@ function complicationsOf({ complications, count }: CaseGroup): Tally[] {
   return [...names.values()].map(name => ({ name: spelledAsIn(COMPLICATIONS, name), count }));
 }
 
-export const tallyCases = (groups: CaseGroup[]): Omit<AuditSummary, 'acuity' | 'pressure'> => ({
-  count: total(groups),
-  complicated: total(groups.filter(group => realComplications(group.complications).length)),
-  unlinked: groups.reduce((sum, group) => sum + group.unlinked, 0),
-  complications: merged(groups.flatMap(complicationsOf)),
-  roles: merged(groups.map(({ role, count }) => ({ name: role ? SURGEON_ROLE_NAMES[role] : 'Not stated', count }))),
-});
+export function tallyCases(groups: CaseGroup[]): AuditSummary {
+  const sum = (name: Sum): number => groups.reduce((soFar, group) => soFar + group[name], 0);
+  const change = (changes: Sum, n: number): MeanChange => ({ n, mean: n ? sum(changes) / n : null });
+  return {
+    count: total(groups),
+    complicated: total(groups.filter(group => realComplications(group.complications).length)),
+    unlinked: sum('unlinked'),
+    complications: merged(groups.flatMap(complicationsOf)),
+    roles: merged(groups.map(({ role, count }) => ({ name: role ? SURGEON_ROLE_NAMES[role] : 'Not stated', count }))),
+    acuity: { ...change('acuityChange', sum('acuities')), lowVision: sum('lowVision'), mixed: sum('mixed') },
+    pressure: change('pressureChange', sum('pressures')),
+  };
+}

@@ -1,24 +1,14 @@
 import { sql } from 'kysely';
-import type {
-  AuditCase,
-  AuditFilter,
-  AuditSummary,
-  CaseReadings,
-  MeanChange,
-  RecordedType,
-} from '../../../types/audit';
-import { LOW_VISION_GRADES, type SurgeonRole } from '../../../types/records';
+import type { AuditCase, AuditFilter, AuditSummary, CaseReadings, RecordedType } from '../../../types/audit';
+import { LOW_VISION_GRADES } from '../../../types/records';
 import { realComplications } from '../../../utils/procedures';
-import { tallyCases } from '../../../utils/research/auditTally';
-import { atomically, type Db } from '../database';
-import { fromRow, type Tables } from '../rows';
+import { tallyCases, type CaseGroup } from '../../../utils/research/auditTally';
 import { fold } from '../../../utils/text';
+import type { Db } from '../database';
+import { fromRow, type Tables } from '../rows';
 import { bestAcuityRow, jsonOf, measurementJson, type Sql } from './fragments';
 
 type Link = 'preVisitId' | 'postVisitId';
-
-// The "+" keeps SQLite on the index of dates, and off those of the links.
-const LINKED = sql`(+procedure.preVisitId IS NOT NULL AND +procedure.postVisitId IS NOT NULL)`;
 
 function within({ from, to, type }: AuditFilter): Sql {
   const ofType = type === null ? sql`true` : sql`procedure.typeKey = ${fold(type)}`;
@@ -33,48 +23,29 @@ const pressureAt = (link: Link): Sql => sql`(
   WHERE reading.visitId = ${sql.id('procedure', link)} AND reading.eye = procedure.eye AND reading.kind = 'IOP'
     AND visit.type <> 'home')`;
 
-/** An aggregate without GROUP BY always gives one row. */
-const onlyRow = async <Row>(db: Db, aggregate: Sql): Promise<Row> => (await aggregate.execute(db)).rows[0] as Row;
-
-async function countCases(db: Db, filter: AuditFilter): Promise<Omit<AuditSummary, 'acuity' | 'pressure'>> {
-  const { rows } = await sql<{ role: SurgeonRole | null; complications: string; count: number; unlinked: number }>`
-    SELECT role, complications, count(*) AS count, total(NOT ${LINKED}) AS unlinked
-    FROM procedure WHERE ${within(filter)} GROUP BY role, complications`.execute(db);
+/**
+ * The figures of an audit, in one pass. Cases are taken in the order that they are stored, which keeps reads of the
+ * file close together. "LIMIT -1" makes SQLite work each change out once, rather than once for every sum that uses it.
+ */
+export async function summariseAudit(db: Db, filter: AuditFilter): Promise<AuditSummary> {
+  const grades = sql.join(LOW_VISION_GRADES);
+  const { rows } = await sql<Omit<CaseGroup, 'complications'> & { complications: string }>`
+    SELECT role, complications, count(*) AS count, total(unlinked) AS unlinked,
+      count(acuity) AS acuities, total(acuity) AS acuityChange, total(mixed) AS mixed,
+      total(lowVision AND acuity IS NOT NULL) AS lowVision,
+      count(pressure) AS pressures, total(pressure) AS pressureChange
+    FROM (
+      SELECT role, complications, preVisitId IS NULL OR postVisitId IS NULL AS unlinked,
+        post.value - pre.value AS acuity, pre.corrected <> post.corrected AS mixed,
+        pre.vaNotation IN (${grades}) OR post.vaNotation IN (${grades}) AS lowVision,
+        ${pressureAt('postVisitId')} - ${pressureAt('preVisitId')} AS pressure
+      FROM procedure
+      LEFT JOIN measurement AS pre ON pre.rowid = ${acuityRow('preVisitId')}
+      LEFT JOIN measurement AS post ON post.rowid = ${acuityRow('postVisitId')}
+      WHERE procedure.rowid IN (SELECT rowid FROM procedure WHERE ${within(filter)}) LIMIT -1)
+    GROUP BY role, complications`.execute(db);
   return tallyCases(rows.map(row => ({ ...row, complications: JSON.parse(row.complications) as string[] })));
 }
-
-function acuityChange(db: Db, filter: AuditFilter): Promise<AuditSummary['acuity']> {
-  const grades = sql.join(LOW_VISION_GRADES);
-  return onlyRow(
-    db,
-    sql`
-      SELECT count(*) AS n, avg(post.value - pre.value) AS mean, total(pre.corrected <> post.corrected) AS mixed,
-        total(pre.vaNotation IN (${grades}) OR post.vaNotation IN (${grades})) AS lowVision
-      FROM procedure
-      CROSS JOIN measurement AS pre ON pre.rowid = ${acuityRow('preVisitId')}
-      CROSS JOIN measurement AS post ON post.rowid = ${acuityRow('postVisitId')}
-      WHERE ${within(filter)} AND ${LINKED}`,
-  );
-}
-
-// Unless it is materialised, each change is worked out twice: once to count it, and once for the mean.
-const pressureChange = (db: Db, filter: AuditFilter): Promise<MeanChange> =>
-  onlyRow(
-    db,
-    sql`
-      WITH changes AS MATERIALIZED (
-        SELECT ${pressureAt('postVisitId')} - ${pressureAt('preVisitId')} AS change
-        FROM procedure WHERE ${within(filter)} AND ${LINKED})
-      SELECT count(change) AS n, avg(change) AS mean FROM changes`,
-  );
-
-/** The figures of an audit, from one state of the records. */
-export const summariseAudit = (db: Db, filter: AuditFilter): Promise<AuditSummary> =>
-  atomically(db, async trx => ({
-    ...(await countCases(trx, filter)),
-    acuity: await acuityChange(trx, filter),
-    pressure: await pressureChange(trx, filter),
-  }));
 
 const readingsAt = (link: Link): Sql => sql`json_object(
   'acuity', json((SELECT ${measurementJson('acuity')} FROM measurement AS acuity WHERE acuity.rowid = ${acuityRow(link)})),
