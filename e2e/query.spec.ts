@@ -83,7 +83,7 @@ test('all eight fields in one query show their records, on a small phone with la
     ['Risk factor', '≠', 'smoking'],
     ['IOP', 'between', '30', '32,1'],
     ['Acuity', 'worse than', '20/40'],
-    ['Procedure type', 'contains', 'trab'],
+    ['Procedure', 'contains', 'trab'],
     ['Date', 'between', '01/03/2024', '31/03/2024'],
   );
   await expectNothingClipped(page);

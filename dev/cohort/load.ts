@@ -1,7 +1,7 @@
 import { DIAGNOSES, INJECTION } from '../../src/data/terms';
 import { atomically, type Db } from '../../src/services/records/database';
 import { savePatient } from '../../src/services/records/patients';
-import { putRecords } from '../../src/services/records/store';
+import { saveProcedures } from '../../src/services/records/treatment/procedures';
 import { saveVisits } from '../../src/services/records/visits';
 import type { Day, MeasurementInput, PatientInput, Procedure, VisitInput } from '../../src/types/records';
 import { shiftDay } from '../../src/utils/calendar';
@@ -69,6 +69,6 @@ export const loadCohort = (db: Db, rows: CohortRow[], today: Day): Promise<void>
       const injections = batch.flatMap(series => series.injections);
       for (const { patient } of batch) await savePatient(trx, patient, ENTITLED);
       await saveVisits(trx, visits);
-      await putRecords(trx, 'procedure', injections);
+      await saveProcedures(trx, injections);
     }
   });

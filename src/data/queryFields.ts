@@ -4,13 +4,13 @@ export const MAX_CONDITIONS = 20;
 
 export const QUERY_FIELD_NAMES: Record<QueryField, string> = {
   diagnosis: 'Diagnosis',
-  age: 'Age',
   iop: 'IOP',
   va: 'Acuity',
-  procedure: 'Procedure type',
+  procedure: 'Procedure',
   medication: 'Medication',
-  date: 'Date',
   risk: 'Risk factor',
+  age: 'Age',
+  date: 'Date',
 };
 
 type OperatorNames = Partial<Record<QueryOperator, string>>;

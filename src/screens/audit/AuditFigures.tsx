@@ -41,7 +41,7 @@ function Tile({ icon, value, label, note }: ReportFigure & { icon: IconName }): 
       <Column gap={0}>
         <Text variant="figure">{value}</Text>
         <Text variant="label">{label}</Text>
-        {note ? <Text variant="caption">{note}</Text> : null}
+        {note ? <Text variant="caption">{note.replace(' · ', '\n')}</Text> : null}
       </Column>
     </Card>
   );
@@ -76,6 +76,6 @@ function Tallies({ title, tallies, cases }: { title: string; tallies: Tally[]; c
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexShrink: 1 },
-  tally: { justifyContent: 'space-between', rowGap: 0 },
-  name: { maxWidth: '100%' },
+  tally: { justifyContent: 'flex-end', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

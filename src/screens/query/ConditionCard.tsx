@@ -36,7 +36,7 @@ export function ConditionCard({ index, form }: { index: number; form: QueryForm 
   const title = `Condition ${index + 1}`;
 
   return (
-    <Card role="group" aria-label={title}>
+    <Card role="group" aria-label={title} style={styles.card}>
       <Row style={styles.head}>
         <Text variant="section" style={styles.title}>
           {index ? `${logic} · ${title}` : title}
@@ -60,7 +60,9 @@ export function ConditionCard({ index, form }: { index: number; form: QueryForm 
       <Choice label="Operator" names={OPERATOR_NAMES[field]} value={op} onChange={set('op')} />
       <ValueField condition={condition} name={path('value')} label={op === 'between' ? 'From' : 'Value'} />
       {op === 'between' && <ValueField condition={condition} name={path('upper')} label="To" />}
-      {field === 'va' && <Choice label="Notation" names={NOTATION_NAMES} value={notation} onChange={set('notation')} />}
+      {field === 'va' && (
+        <Choice scroll label="Notation" names={NOTATION_NAMES} value={notation} onChange={set('notation')} />
+      )}
     </Card>
   );
 }
@@ -90,6 +92,7 @@ function ValueField({ condition, ...input }: TextFieldProps & { condition: Condi
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: 12 },
   // The button's touch target reaches into the card's padding.
   head: { minHeight: TOUCH_TARGET, marginTop: -10, marginBottom: -10, marginRight: -10 },
   title: { flex: 1 },

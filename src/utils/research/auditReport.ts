@@ -8,7 +8,7 @@ import type { Report, ReportBlock, ReportCell } from '../reports/model';
 import { dotted, formatCount } from '../text';
 import { auditCaveats, auditFigures, auditSubject, caseValues, formatRate } from './auditText';
 
-/** About a hundred pages, and several years of a busy surgeon's work. The figures always cover every case. */
+/** About seventy pages, and several years of a busy surgeon's work. The figures always cover every case. */
 export const MAX_PRINTED_CASES = 2000;
 
 export interface Audit {
@@ -43,8 +43,9 @@ function readingsCell(visitId: string | null, readings: CaseReadings, unit: Acui
 
 // Outcome notes are left out: they are prose, and can name the person.
 function casesBlock({ summary, cases }: Audit, { identify, unit }: Options): ReportBlock {
-  const who = ({ name, dob, mrn }: AuditCase['patient']): string =>
-    dotted(name, `born ${formatDay(dob)}`, mrn && `ID ${mrn}`);
+  const who = ({ name, dob, mrn }: AuditCase['patient']): ReportCell => [
+    { text: name, note: dotted(`born ${formatDay(dob)}`, mrn && `ID ${mrn}`) },
+  ];
   return {
     kind: 'table',
     title: 'Cases',
