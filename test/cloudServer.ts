@@ -27,7 +27,7 @@ export function serveCloud(answers = {}) {
   globalThis.fetch = async (url, init) => {
     const path = new URL(url).pathname;
     requests.push({ path, ...init, body: typeof init.body === 'string' ? JSON.parse(init.body) : init.body });
-    const found = Object.entries({ ...USUAL, ...answers }).find(([pattern]) => new RegExp(pattern).test(path));
+    const found = [answers, USUAL].flatMap(Object.entries).find(([pattern]) => new RegExp(pattern).test(path));
     return (found?.[1] ?? unreachable)(init);
   };
   return requests;

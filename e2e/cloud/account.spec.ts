@@ -1,12 +1,12 @@
 import { signReceipt } from '../../dev/billing/receipts';
 import { newLogin } from '../../dev/cloud/logins';
+import { latestCode } from '../../dev/cloud/mailbox';
 import { doubleTextSize, expectAccessible, expectNothingClipped } from '../support/access';
 import { addPatient, answer, back, button, expect, field, fill, startFresh, tab, text } from '../support/app';
 import { startAtLimit } from '../support/limit';
 import {
   API,
   aSale,
-  codeSentBy,
   enterCode,
   enterLogin,
   expectSignedIn,
@@ -35,10 +35,12 @@ test('create an account, sign out, and sign in again', { tag: '@mail' }, async (
     .waitFor();
 
   if (await field(page, 'Code').isVisible()) {
-    // Confirmation is on. Someone who closes the app here gets a new code when they sign in.
+    // Confirmation is on. Someone who closes the app here is asked for the code when they sign in.
     await page.reload();
     await openSetting(page, 'Sign in');
-    await fill(page, { Code: await codeSentBy(() => enterLogin(page, login), login.email) });
+    await enterLogin(page, login);
+    await field(page, 'Code').waitFor();
+    await fill(page, { Code: await latestCode(login.email) });
     await button(page, 'Confirm').click();
   }
   await expectSignedIn(page, login);

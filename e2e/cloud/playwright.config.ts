@@ -10,12 +10,12 @@ export default defineConfig({
   testIgnore: [],
   projects: [
     { name: 'release', testIgnore: 'purchase.spec.ts', use: { baseURL: `http://127.0.0.1:${release}` } },
-    // Only a development build has the fake store. Its first page load waits for the bundler.
+    // Only a development build has the fake store. Each part of it is bundled when it is first asked for.
     {
       name: 'development',
       testMatch: 'purchase.spec.ts',
       timeout: 360_000,
-      use: { baseURL: `http://localhost:${development}` },
+      use: { baseURL: `http://localhost:${development}`, actionTimeout: 90_000 },
     },
   ],
   webServer: [
@@ -23,7 +23,7 @@ export default defineConfig({
     {
       command: `expo start --localhost --port ${development}`,
       port: development,
-      env: { CI: '1', EXPO_NO_METRO_LAZY: '1' },
+      env: { CI: '1' },
     },
   ].map(server => ({ ...server, cwd: '../..' })),
 });

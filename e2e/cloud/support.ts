@@ -36,7 +36,7 @@ export const newClient = () =>
   });
 
 /** The code that `send` causes to be mailed. */
-export async function codeSentBy(send, email) {
+async function codeSentBy(send, email) {
   const earlier = await latestCode(email);
   await send();
   await expect.poll(() => latestCode(email)).not.toBe(earlier);

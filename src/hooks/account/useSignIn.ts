@@ -1,6 +1,6 @@
 import { useFormik, type FormikContextType } from 'formik';
 import { useState } from 'react';
-import { createAccount, redeemCode, sendCode, setPassword, signIn } from '../../services/cloud/account';
+import { createAccount, ensureCode, redeemCode, sendCode, setPassword, signIn } from '../../services/cloud/account';
 import { toast } from '../../stores/prompts';
 import type { CodePurpose, SignInStep } from '../../types/account';
 import { valueOf } from '../../utils/parsed';
@@ -16,8 +16,8 @@ const redeem = (purpose: CodePurpose, { email, code }: SignInValues): Promise<vo
 const ACTIONS: Record<SignInStep, Action> = {
   signIn,
   create: ({ email, newPassword }) => createAccount({ email, password: newPassword }),
-  askForCode: ({ email }) => sendCode('signInCode', email),
-  askForReset: ({ email }) => sendCode('resetCode', email),
+  askForCode: ({ email }) => ensureCode('signInCode', email),
+  askForReset: ({ email }) => ensureCode('resetCode', email),
   signInCode: values => redeem('signInCode', values),
   confirmCode: values => redeem('confirmCode', values),
   // A step of its own, because a code works once and a new password can be refused.

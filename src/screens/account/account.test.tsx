@@ -109,6 +109,17 @@ describe('creating an account', () => {
   });
 });
 
+test.each([
+  ['For security purposes, you can only request this after 42 seconds.', 'Check your e-mail'],
+  ['email rate limit exceeded', 'email rate limit exceeded'],
+])('only a code that was really sent is asked for: %s', async (message, words) => {
+  await openSignIn({ '/otp': () => refusal('over_email_send_rate_limit', message) });
+  await press('Sign in with a code');
+  await fill({ 'E-mail': login.email });
+  await press('Send code');
+  await shown(words);
+});
+
 test('a refused new password does not spend the reset code again', async () => {
   const update = jest.fn(() => reply(user)).mockReturnValueOnce(refusal('weak_password', 'Too easy to guess'));
   const { requests } = await openSignIn({ '/user': update });

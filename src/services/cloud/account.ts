@@ -8,6 +8,9 @@ import { ADDRESS_TAKEN, dataOf } from './replies';
 /** How long signing out waits for the server to hear of it. */
 const FAREWELL_MS = 3000;
 
+// Only the words tell it from the project's hourly limit, under which nothing was sent.
+const JUST_SENT = /only request this after/;
+
 interface Login {
   email: string;
   password: string;
@@ -25,6 +28,10 @@ export const sendCode = (purpose: CodePurpose, email: string): Promise<CodePurpo
     return purpose;
   });
 
+/** Sends a code, unless one went out so recently that the server will not send another. That one is still good. */
+export const ensureCode = (purpose: CodePurpose, email: string): Promise<CodePurpose> =>
+  sendCode(purpose, email).catch((error: Error) => (JUST_SENT.test(error.message) ? purpose : Promise.reject(error)));
+
 /** Any good code signs the user in. */
 export const redeemCode = (purpose: CodePurpose, email: string, token: string): Promise<void> =>
   withCloud(async ({ auth }) => {
@@ -35,7 +42,7 @@ export const redeemCode = (purpose: CodePurpose, email: string, token: string): 
 export const signIn = ({ email, password }: Login): Promise<CodePurpose | void> =>
   withCloud(async ({ auth }) => {
     const reply = await auth.signInWithPassword({ email, password });
-    if (reply.error?.code === 'email_not_confirmed') return sendCode('confirmCode', email);
+    if (reply.error?.code === 'email_not_confirmed') return ensureCode('confirmCode', email);
     dataOf(reply);
   });
 
