@@ -1,14 +1,22 @@
 import { Refusal } from './parsed';
 
-const OUT_OF_SPACE = /disk is full|SQLITE_FULL|quota|ENOSPC|(no|enough|out of) space/i;
-// All that SQLite says when a browser's quota runs out, or a phone's disk fills while it syncs.
-const DISK_FAILED = /disk I\/O error/i;
+const FREE_SPACE = 'Free some space, then try again.';
+
+const KNOWN_CAUSES: [pattern: RegExp, message: string][] = [
+  [
+    /disk is full|SQLITE_FULL|quota|ENOSPC|(no|enough|out of) space/i,
+    `This device has run out of storage. ${FREE_SPACE}`,
+  ],
+  // All that SQLite says when a browser's quota runs out.
+  [/disk I\/O error/i, `This device may have run out of storage. ${FREE_SPACE}`],
+  // A page that is closed in the middle of a long statement keeps the file until the browser has stopped its worker.
+  [/NoModificationAllowedError/, 'The last page is still closing the records. Wait a few seconds, then try again.'],
+];
 
 /** Says why something failed, in words that the user can act on. */
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   const detail = error instanceof Error ? error.message : String(error);
-  if (OUT_OF_SPACE.test(detail)) return 'This device has run out of storage. Free some space, then try again.';
-  if (DISK_FAILED.test(detail)) return 'This device may have run out of storage. Free some space, then try again.';
-  return `Something went wrong. Please try again. (${detail})`;
+  const known = KNOWN_CAUSES.find(([pattern]) => pattern.test(detail));
+  return known?.[1] ?? `Something went wrong. Please try again. (${detail})`;
 }
