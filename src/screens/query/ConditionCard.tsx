@@ -60,9 +60,7 @@ export function ConditionCard({ index, form }: { index: number; form: QueryForm 
       <Choice label="Operator" names={OPERATOR_NAMES[field]} value={op} onChange={set('op')} />
       <ValueField condition={condition} name={path('value')} label={op === 'between' ? 'From' : 'Value'} />
       {op === 'between' && <ValueField condition={condition} name={path('upper')} label="To" />}
-      {field === 'va' && (
-        <Choice scroll label="Notation" names={NOTATION_NAMES} value={notation} onChange={set('notation')} />
-      )}
+      {field === 'va' && <Choice label="Notation" names={NOTATION_NAMES} value={notation} onChange={set('notation')} />}
     </Card>
   );
 }
