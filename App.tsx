@@ -5,7 +5,7 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { AppStack } from './src/navigation/AppStack';
 import { Startup } from './src/screens/startup/Startup';
 import { PAPER_THEMES } from './src/theme/libraryThemes';
-import { useScheme } from './src/theme/themed';
+import { useScheme } from './src/theme/scheme';
 import type { Extras } from './src/types/extras';
 
 // Metro drops this branch from a release before it looks for the file, so a release builds without dev/.

@@ -12,7 +12,7 @@ import { aMedication, anAcuity, aNote, aPatient, aPressure, aProcedure, aTarget,
 type WeeksAgo = (weeks: number) => Day;
 type ClinicRow = [weeks: number, right: string, left: string, rightIop?: number, leftIop?: number];
 
-async function addMember(
+async function enrol(
   db: Db,
   ago: WeeksAgo,
   person: Partial<PatientInput>,
@@ -38,7 +38,7 @@ async function addMember(
 }
 
 async function addMother(db: Db, ago: WeeksAgo): Promise<string> {
-  const patientId = await addMember(
+  const patientId = await enrol(
     db,
     ago,
     {
@@ -98,7 +98,7 @@ async function addMother(db: Db, ago: WeeksAgo): Promise<string> {
 async function addFather(db: Db, ago: WeeksAgo): Promise<string> {
   const left = ['6/60', '6/36', '6/24', '6/24', '6/18', '6/24', '6/18', '6/15', '6/12', '6/12'];
   const rows = left.map((acuity, index): ClinicRow => [41 - 4 * index, '6/9', acuity]);
-  const patientId = await addMember(
+  const patientId = await enrol(
     db,
     ago,
     {
@@ -121,7 +121,7 @@ async function addFather(db: Db, ago: WeeksAgo): Promise<string> {
 }
 
 const addDaughter = (db: Db, ago: WeeksAgo): Promise<string> =>
-  addMember(
+  enrol(
     db,
     ago,
     { name: 'Ivy Fictional', relation: 'Daughter', sex: 'F', dob: ago(290), diagnoses: ['Amblyopia'] },
@@ -135,7 +135,7 @@ const addDaughter = (db: Db, ago: WeeksAgo): Promise<string> =>
   );
 
 const addMe = (db: Db, ago: WeeksAgo): Promise<string> =>
-  addMember(
+  enrol(
     db,
     ago,
     { name: 'Nadia Fictional', relation: 'Me', sex: 'F', dob: '1984-03-09', diagnoses: ['Myopia'], allergies: 'None' },

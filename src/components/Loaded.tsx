@@ -8,12 +8,14 @@ import { EmptyState } from './EmptyState';
 
 interface Props<T> {
   from: Loadable<T>;
+  failureTitle?: string;
   children: (data: T) => ReactNode;
 }
 
 /** Shows a read's busy and failed states, and its children once the data is there. */
-export function Loaded<T>({ from: { data, error, refetch }, children }: Props<T>): ReactNode {
-  if (error) return <Failed title="Could not read the records" error={error} onRetry={refetch} />;
+export function Loaded<T>({ from, failureTitle = 'Could not read the records', children }: Props<T>): ReactNode {
+  const { data, error, refetch } = from;
+  if (error) return <Failed title={failureTitle} error={error} onRetry={refetch} />;
   return data === undefined ? <Spinner /> : children(data);
 }
 

@@ -5,15 +5,16 @@ import { Row } from '../components/layout';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useModeWords } from '../hooks/usePreferences';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { later } from '../screens/common/later';
+import { PeopleScreen } from '../screens/patients/PeopleScreen';
 import { themed } from '../theme/themed';
-import { AREAS } from './areas';
 import type { HomeRoutes } from './routes';
 import { pressTab } from './tabPress';
 
 const Tabs = createBottomTabNavigator<HomeRoutes>();
-const TABS = AREAS.flatMap(area => Object.entries(area.homeTabs ?? {})) as [keyof HomeRoutes, ComponentType][];
-const GROUPS = AREAS.flatMap(area => area.settingsGroups ?? []);
+const Audit = later('AuditScreen');
+const Query = later('QueryScreen');
+const Settings = later('SettingsScreen');
 
 const ICONS: Record<keyof HomeRoutes, IconName> = {
   People: 'people',
@@ -29,10 +30,10 @@ export function HomeTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={bar => <HomeTabBar {...bar} />}
     >
-      {TABS.map(([name, component]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-      <Tabs.Screen name="Settings">{() => <SettingsScreen groups={GROUPS} />}</Tabs.Screen>
+      <Tabs.Screen name="People" component={PeopleScreen} />
+      <Tabs.Screen name="Audit" component={Audit} />
+      <Tabs.Screen name="Query" component={Query} />
+      <Tabs.Screen name="Settings" component={Settings} />
     </Tabs.Navigator>
   );
 }

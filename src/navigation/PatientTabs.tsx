@@ -1,14 +1,14 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { TabStrip } from '../components/TabStrip';
 import { useShownPatient } from '../context/shownPatient';
-import { PatientPage } from '../screens/patients/PatientPage';
-import { AREAS } from './areas';
-import type { PatientRoutes, PatientTab, StackProps } from './routes';
+import { later } from '../screens/common/later';
+import { PATIENT_TABS, type PatientRoutes, type StackProps } from './routes';
 import { pressTab } from './tabPress';
 
 const Tabs = createBottomTabNavigator<PatientRoutes>();
-const TABS = AREAS.flatMap(area => Object.entries(area.patientTabs ?? {})) as [PatientTab, ComponentType][];
+const PatientPage = later('PatientPage');
+const TABS = PATIENT_TABS.map(name => ({ name, component: later(`${name}Tab`) }));
 
 export function PatientTabs({ route, navigation }: StackProps<'Patient'>): ReactElement {
   return (
@@ -20,8 +20,8 @@ export function PatientTabs({ route, navigation }: StackProps<'Patient'>): React
         screenLayout={({ children }) => <FreshPerPatient>{children}</FreshPerPatient>}
         tabBar={bar => <PatientTabBar {...bar} />}
       >
-        {TABS.map(([name, component]) => (
-          <Tabs.Screen key={name} name={name} component={component} />
+        {TABS.map(tab => (
+          <Tabs.Screen key={tab.name} {...tab} />
         ))}
       </Tabs.Navigator>
     </PatientPage>

@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AuditFilter } from '../types/audit';
+import type { Query } from '../types/query';
 
 export type HomeRoutes = Record<'People' | 'Audit' | 'Query' | 'Settings', undefined>;
 
-export type PatientTab = 'Timeline' | 'Graphs' | 'Medications' | 'Procedures' | 'Drawings' | 'Notes';
+export const PATIENT_TABS = ['Timeline', 'Graphs', 'Medications', 'Procedures', 'Drawings', 'Notes'] as const;
+type PatientTab = (typeof PATIENT_TABS)[number];
 export type PatientRoutes = Record<PatientTab, undefined>;
 
 /** A form adds a record to the patient, or edits `recordId`. */
@@ -12,7 +15,7 @@ export interface RecordParams {
   recordId?: string;
 }
 
-export interface StackRouteMap {
+export type StackRoutes = {
   Onboarding: undefined;
   Home: NavigatorScreenParams<HomeRoutes> | undefined;
   Patient: { patientId: string; screen?: PatientTab };
@@ -25,8 +28,17 @@ export interface StackRouteMap {
   NoteForm: RecordParams;
   DrawingEditor: RecordParams;
   Report: { patientId: string } & ({ kind: 'summary' } | { kind: 'visit' | 'procedure'; recordId: string });
-}
-export type StackRoutes = { [Name in keyof StackRouteMap]: StackRouteMap[Name] };
+  AuditReport: AuditFilter;
+  QueryResults: { query: Query; name?: string };
+  FileBackup: undefined;
+  FileRestore: undefined;
+  CloudBackup: undefined;
+  CloudRestore: undefined;
+  /** `next` is what the user was on the way to. */
+  SignIn: { next: 'upgrade' | 'CloudBackup' | 'CloudRestore' } | undefined;
+  Account: undefined;
+  Pin: { action: 'set' | 'change' | 'remove' };
+};
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

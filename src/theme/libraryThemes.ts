@@ -1,16 +1,17 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PAPER_BASE, type MD3Theme } from 'react-native-paper';
 import { PALETTES, type Scheme } from './palettes';
 import { FONT } from './scales';
 
+// Importing Paper's dark theme would bundle all of Paper, so both schemes start from its default.
 function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...base,
+    ...PAPER_BASE,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...PAPER_BASE.colors,
       primary: palette.accentText,
       onPrimary: palette.page,
       primaryContainer: palette.wash,

@@ -1,7 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { PALETTES, type Palette, type Scheme } from './palettes';
+import { StyleSheet } from 'react-native';
+import { PALETTES, type Palette } from './palettes';
+import { useScheme } from './scheme';
 
-export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
 export const usePalette = (): Palette => PALETTES[useScheme()];
 
 /** Makes a stylesheet once for each palette, and returns the hook that picks between them. */

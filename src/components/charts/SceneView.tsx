@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { PALETTES, type Scheme, type Tone } from '../../theme/palettes';
-import { useScheme } from '../../theme/themed';
+import { useScheme } from '../../theme/scheme';
 import { typeface } from '../../theme/typeface';
 import { viewBoxOf, type Scene } from '../../utils/charts/scene';
 

@@ -10,17 +10,16 @@ interface Props {
   kind: MeasurementKind;
   /** The accessible name. */
   label: string;
+  height: number;
 }
 
-const HEIGHT = 56;
-
 /** A small graph of both eyes without axes, as wide as its place. */
-export const Sparkline = memo(function Sparkline({ readings, kind, label }: Props): ReactElement {
+export const Sparkline = memo(function Sparkline({ readings, kind, label, height }: Props): ReactElement {
   return (
-    <Measured minHeight={HEIGHT}>
+    <Measured minHeight={height}>
       {width => {
-        const shapes = sparklineShapes(readings, kind, width, HEIGHT);
-        return <SceneView scene={{ width, height: HEIGHT, shapes, labels: [], description: label }} />;
+        const shapes = sparklineShapes(readings, kind, width, height);
+        return <SceneView scene={{ width, height, shapes, labels: [], description: label }} />;
       }}
     </Measured>
   );

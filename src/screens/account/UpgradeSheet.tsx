@@ -15,15 +15,9 @@ import { useSettings } from '../../stores/settings';
 import { closeUpgrade, useUpgradeOffer } from '../../stores/upgrade';
 
 /** Shows the sheet when the upgrade is offered, and keeps the entitlement up to date. */
-export function UpgradeHost({ children }: { children: ReactNode }): ReactElement {
+export function UpgradeHost(): ReactNode {
   useEntitlementChecks();
-  const { open } = useUpgradeOffer();
-  return (
-    <>
-      {children}
-      {open && <UpgradeSheet />}
-    </>
-  );
+  return useUpgradeOffer().open && <UpgradeSheet />;
 }
 
 function UpgradeSheet(): ReactElement {

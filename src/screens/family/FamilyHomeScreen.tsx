@@ -47,15 +47,15 @@ export function FamilyHomeScreen(): ReactElement {
 }
 
 function NoMembers(): ReactElement {
-  const addMember = useAddPatient();
+  const startAdding = useAddPatient();
   return (
     <EmptyState
       icon="people-outline"
       title="No family members yet"
       message="Each person gets their own records and graphs."
     >
-      <Button label="Add yourself" icon="person-outline" onPress={() => addMember(ME)} />
-      <Button kind="secondary" label="Add a relative" icon="people-outline" onPress={addMember} />
+      <Button label="Add yourself" icon="person-outline" onPress={() => startAdding(ME)} />
+      <Button kind="secondary" label="Add a relative" icon="people-outline" onPress={startAdding} />
     </EmptyState>
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Sparkline } from '../../components/charts/Sparkline';
 import { Column, Row } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
@@ -13,8 +12,12 @@ import { useToday } from '../../hooks/useToday';
 import type { FamilyMember } from '../../types/views';
 import { cardGraph } from '../../utils/family/cardGraph';
 import { lastVisitText, personFacts } from '../../utils/person';
+import { later } from '../common/later';
 import { DraftPill } from '../patients/DraftPill';
 import { LatestValues } from './LatestValues';
+
+const Sparkline = later('Sparkline');
+const GRAPH_HEIGHT = 56;
 
 export const MemberCard = memo(function MemberCard({ member }: { member: FamilyMember }): ReactElement {
   const { navigate } = useNavigation();
@@ -44,7 +47,14 @@ export const MemberCard = memo(function MemberCard({ member }: { member: FamilyM
       {graph && (
         <Tappable onPress={() => navigate('Patient', { patientId, screen: 'Graphs' })} style={styles.graph}>
           <Text variant="caption">{graph.title}</Text>
-          <Sparkline readings={readings} kind={graph.kind} label={`Graph for ${relation ?? name}`} />
+          <Column style={styles.plot}>
+            <Sparkline
+              readings={readings}
+              kind={graph.kind}
+              label={`Graph for ${relation ?? name}`}
+              height={GRAPH_HEIGHT}
+            />
+          </Column>
         </Tappable>
       )}
       <Row wrap style={styles.actions}>
@@ -75,5 +85,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   person: { gap: 10, padding: 14, paddingBottom: 6 },
   graph: { gap: 2, paddingHorizontal: 14, paddingVertical: 4 },
+  plot: { height: GRAPH_HEIGHT },
   actions: { padding: 10, paddingTop: 4 },
 });

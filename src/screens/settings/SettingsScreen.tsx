@@ -1,11 +1,14 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PageScroll } from '../../components/Page';
 import { IconRow, RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useServices } from '../../context/services';
 import { changeSettings, useSettings } from '../../stores/settings';
 import type { AcuityUnit } from '../../types/settings';
+import { AccountGroup, CloudBackupGroup } from '../account/groups';
+import { BackupGroup } from '../backup/BackupGroup';
 import { TabScreen } from '../common/frames';
+import { PinGroup } from '../lock/PinGroup';
 import { Disclaimer } from '../onboarding/Disclaimer';
 import { ModeGroup } from './ModeGroup';
 
@@ -15,7 +18,7 @@ const UNITS: Record<AcuityUnit, { title: string; detail: string }> = {
   logmar: { title: 'logMAR', detail: 'Such as 0.30' },
 };
 
-export function SettingsScreen({ groups }: { groups: ComponentType[] }): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { mode, vaUnit } = useSettings();
   const { SettingsGroups } = useServices();
   return (
@@ -33,9 +36,10 @@ export function SettingsScreen({ groups }: { groups: ComponentType[] }): ReactEl
             />
           ))}
         </RowGroup>
-        {groups.map((Group, index) => (
-          <Group key={index} />
-        ))}
+        <BackupGroup />
+        <CloudBackupGroup />
+        <PinGroup />
+        <AccountGroup />
         {SettingsGroups && <SettingsGroups />}
         <Section title="About Eyefolk">
           <Disclaimer />

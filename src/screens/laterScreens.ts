@@ -1,0 +1,28 @@
+// All that onboarding, the lock and the home list can show without. See `later`.
+export { Sparkline } from '../components/charts/Sparkline';
+export { AccountScreen } from './account/AccountScreen';
+export { CloudBackupScreen, CloudRestoreScreen } from './account/cloudScreens';
+export { SignInScreen } from './account/SignInScreen';
+export { AuditReportScreen } from './audit/AuditReportScreen';
+export { AuditScreen } from './audit/AuditScreen';
+export { FileBackupScreen, FileRestoreScreen } from './backup/fileScreens';
+export { DrawingEditorScreen } from './drawings/DrawingEditorScreen';
+export { DrawingsTab } from './drawings/DrawingsTab';
+export { GraphsTab } from './graphs/GraphsTab';
+export { TargetFormScreen } from './graphs/TargetFormScreen';
+export { PinScreen } from './lock/PinScreen';
+export { MedicationFormScreen } from './medications/MedicationFormScreen';
+export { MedicationsTab } from './medications/MedicationsTab';
+export { NoteFormScreen } from './notes/NoteFormScreen';
+export { NotesTab } from './notes/NotesTab';
+export { PatientFormScreen } from './patients/PatientFormScreen';
+export { PatientPage } from './patients/PatientPage';
+export { ProcedureFormScreen } from './procedures/ProcedureFormScreen';
+export { ProceduresTab } from './procedures/ProceduresTab';
+export { QueryResultsScreen } from './query/QueryResultsScreen';
+export { QueryScreen } from './query/QueryScreen';
+export { ReportScreen } from './reports/ReportScreen';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { TimelineTab } from './timeline/TimelineTab';
+export { HomeReadingScreen } from './visits/HomeReadingScreen';
+export { VisitFormScreen } from './visits/VisitFormScreen';
