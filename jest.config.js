@@ -7,6 +7,7 @@ const TRANSFORMED = [
   'standard-navigation',
   '@noble',
   'jose',
+  'sql-template-tag',
 ];
 
 const babel = platform => ({

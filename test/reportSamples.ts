@@ -11,6 +11,7 @@ import {
 } from '../dev/records/builders';
 import { newId } from '../dev/records/ids';
 import { savePatient } from '../src/services/records/patients';
+import { sql } from '../src/services/records/sql';
 import { putRecords } from '../src/services/records/store';
 import { saveVisits } from '../src/services/records/visits';
 import { shiftDay } from '../src/utils/calendar';
@@ -92,8 +93,8 @@ export async function saveGlaucomaPatient(db) {
 /** The same person with nothing but the last clinic visit to report on. */
 export async function saveOneVisit(db) {
   const { visitId } = await saveGlaucomaPatient(db);
-  await db.deleteFrom('procedure').execute();
-  await db.deleteFrom('visit').where('id', '!=', visitId).execute();
+  await db.query(sql`DELETE FROM procedure`);
+  await db.query(sql`DELETE FROM visit WHERE id <> ${visitId}`);
 }
 
 /** 195 acuities and 73 injections, with the eyes seen on different days. */

@@ -1,5 +1,5 @@
 import type { PreviewStore } from '../../src/services/device/previewContract';
-import type { Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { forEachPage } from '../../src/services/records/everything';
 import { RECORD_KINDS } from '../../src/services/records/rows';
 

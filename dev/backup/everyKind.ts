@@ -1,6 +1,7 @@
 import type { ArchiveTools } from '../../src/services/backup/tools';
-import type { Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { savePatient } from '../../src/services/records/patients';
+import { sql } from '../../src/services/records/sql';
 import { putRecords } from '../../src/services/records/store';
 import { saveVisits } from '../../src/services/records/visits';
 import {
@@ -57,7 +58,7 @@ export async function saveEveryKind(db: Db, previews: ArchiveTools['previews']):
   const post = aVisit({ patientId, date: '2024-04-10', type: 'postop', measurements: [anAcuity('OD', '6/3')] });
   const home = aVisit({ patientId, type: 'home', time: '07:05', measurements: [aPressure('OS', 0, 'iCare')] });
   await saveVisits(db, [pre, post, home]);
-  await db.updateTable('visit').set({ reviewCleared: 1 }).where('id', '=', pre.id).execute();
+  await db.query(sql`UPDATE visit SET reviewCleared = 1 WHERE id = ${pre.id}`);
 
   await putRecords(db, 'target', [aTarget({ patientId, eye: 'OD', value: 15 })]);
   const regimen = { dose: '1 drop', frequency: 'At night', stop: '2024-06-01', notes: 'Keep cool' };

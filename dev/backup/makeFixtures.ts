@@ -18,7 +18,7 @@ async function makeFixtures(folder: string): Promise<void> {
   pngs.forEach((png, name) => writeFileSync(join(folder, name), png));
   writeFileSync(join(folder, 'backup.enc'), await archiveOf(db, previews));
   writeFileSync(join(folder, 'records.json'), JSON.stringify(await contentsOf(db, previews), null, 2));
-  await db.destroy();
+  await db.close();
 }
 
 void makeFixtures(`test/fixtures/version-${MIGRATIONS.length}`);

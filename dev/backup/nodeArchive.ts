@@ -4,7 +4,7 @@ import { openArchive } from '../../src/services/backup/openArchive';
 import { swapIn } from '../../src/services/backup/swapIn';
 import type { ArchiveTools } from '../../src/services/backup/tools';
 import { writeArchive } from '../../src/services/backup/writeArchive';
-import type { Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import type { Bytes } from '../../src/types/backup';
 import { readContainer } from '../../src/utils/backup/container';
 

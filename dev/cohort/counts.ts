@@ -1,9 +1,9 @@
-import type { Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { listPatients } from '../../src/services/records/patientList';
 import { countPatients } from '../../src/services/records/patients';
+import { listReadings } from '../../src/services/records/readings';
 import { summariseAudit } from '../../src/services/records/research/audit';
 import { findMatches } from '../../src/services/records/research/query';
-import { listReadings } from '../../src/services/records/visits';
 import type { Day, QueryField } from '../../src/types/records';
 
 /** What the app's own list, graph, query and audit code make of the records. */

@@ -1,5 +1,5 @@
 import { DIAGNOSES, INJECTION } from '../../src/data/terms';
-import { atomically, type Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { savePatient } from '../../src/services/records/patients';
 import { saveProcedures } from '../../src/services/records/treatment/procedures';
 import { saveVisits } from '../../src/services/records/visits';
@@ -61,7 +61,7 @@ function seriesOf(ofPatient: CohortRow[], today: Day): Series[] {
 
 /** Adds a cohort through the app's record services: all of it, or none. */
 export const loadCohort = (db: Db, rows: CohortRow[], today: Day): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     const waiting = [...groupBy(rows, row => fold(row.patient)).values()];
     while (waiting.length) {
       const batch = waiting.splice(0, PATIENTS_PER_BATCH).flatMap(ofPatient => seriesOf(ofPatient, today));

@@ -62,7 +62,7 @@ test.each(['save', 'delete', 'restore'])(
       expect(raw.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
       expect(raw.all('PRAGMA foreign_key_check')).toEqual([]);
       expect([confirmed.at(-1).state, whole[confirmed.length].state]).toContain(await fingerprint(db, folder));
-      await db.destroy();
+      await db.close();
     }
     // Otherwise no kill fell while the database file itself was half written.
     expect(rolledBack).toBeGreaterThan(0);

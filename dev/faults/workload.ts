@@ -7,7 +7,7 @@ import { deletePatient } from '../../src/services/deletePatient';
 import { previews } from '../../src/services/device/previews';
 import { saveDrawing } from '../../src/services/drawings/drawings';
 import { sweepPreviews } from '../../src/services/drawings/sweep';
-import type { Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { saveDraft } from '../../src/services/records/drafts';
 import { savePatient } from '../../src/services/records/patients';
 import { deleteRecord } from '../../src/services/records/store';

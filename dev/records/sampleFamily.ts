@@ -1,5 +1,5 @@
 import { INJECTION } from '../../src/data/terms';
-import { atomically, type Db } from '../../src/services/records/database';
+import type { Db } from '../../src/services/records/connection';
 import { savePatient } from '../../src/services/records/patients';
 import { putRecords } from '../../src/services/records/store';
 import { saveVisits } from '../../src/services/records/visits';
@@ -149,7 +149,7 @@ const addMe = (db: Db, ago: WeeksAgo): Promise<string> =>
 /** Adds the family, and resolves to each member's id. */
 export function loadSampleFamily(db: Db, today: Day): Promise<Record<'me' | 'mother' | 'father' | 'daughter', string>> {
   const ago: WeeksAgo = weeks => shiftDay(today, { weeks: -weeks });
-  return atomically(db, async trx => ({
+  return db.transaction(async trx => ({
     mother: await addMother(trx, ago),
     father: await addFather(trx, ago),
     daughter: await addDaughter(trx, ago),

@@ -1,6 +1,6 @@
 import { Database } from 'node-sqlite3-wasm';
-import { connect, type Db } from '../../src/services/records/database';
-import type { SqliteHandle, SqlValue } from '../../src/services/records/driver';
+import { connect } from '../../src/services/records/database';
+import type { Db, SqliteHandle, SqlValue } from '../../src/services/records/connection';
 
 export interface NodeSqlite extends SqliteHandle {
   /** For bare SQL, in tests and as the benchmark's baseline. */
@@ -18,11 +18,10 @@ export function openNodeSqlite(file?: string): NodeSqlite {
     closeAsync: async () => raw.close(),
     async prepareAsync(sql) {
       const statement = raw.prepare(sql);
-      const writes = /^\s*(insert|update|delete|replace)/i.test(sql);
       return {
         async executeAsync<Row>(parameters: SqlValue[]) {
-          const rows = writes ? [] : (statement.all(parameters) as Row[]);
-          return { changes: writes ? statement.run(parameters).changes : 0, getAllAsync: async () => rows };
+          const rows = statement.all(parameters) as Row[];
+          return { getAllAsync: async () => rows };
         },
         finalizeAsync: async () => statement.finalize(),
       };

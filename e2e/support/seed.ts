@@ -32,5 +32,5 @@ export async function startSeeded(page, seed, mode = 'Clinician') {
   const [db, previews] = [await openScratchRecords(), previewsIn()];
   await seed(db, previews);
   await startRestored(page, await archiveOf(db, previews), { mode });
-  await db.destroy();
+  await db.close();
 }

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Db } from '../services/records/database';
+import type { Db } from '../services/records/connection';
 import type { Extras } from '../types/extras';
 
 export interface Services extends Extras {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useId, useMemo } from 'react';
 import { useServices } from '../context/services';
-import type { Db } from '../services/records/database';
+import type { Db } from '../services/records/connection';
 import type { Loadable, Paged } from '../types/loadable';
 
 // How every hook reaches the database. A key names everything that its read depends on.

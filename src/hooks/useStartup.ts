@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { openRecords } from '../services/device/openRecords';
-import type { Db } from '../services/records/database';
+import type { Db } from '../services/records/connection';
 import { useSettings } from '../stores/settings';
 import { FONT_FILES } from '../theme/fonts';
 

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/layout';
 import { Tappable } from '../components/Tappable';

@@ -1,6 +1,5 @@
 import { useFormik, type FormikContextType } from 'formik';
 import { useMemo, useState } from 'react';
-import { atomically } from '../../services/records/database';
 import { listAuditCases, listProcedureTypes, summariseAudit } from '../../services/records/research/audit';
 import type { AuditCase, AuditFilter, AuditSummary, RecordedType } from '../../types/audit';
 import type { Loadable, Paged } from '../../types/loadable';
@@ -39,7 +38,7 @@ export function useAuditReport(filter: AuditFilter, identify: boolean): Loadable
   const unit = useAcuityUnit();
   const today = useToday();
   const { data: audit, ...state } = useRead(['auditReport', filter], db =>
-    atomically(db, async trx => ({
+    db.transaction(async trx => ({
       filter,
       summary: await summariseAudit(trx, filter),
       cases: await listAuditCases(trx, filter, 0, MAX_PRINTED_CASES),

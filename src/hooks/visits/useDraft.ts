@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../context/services';
-import type { Db } from '../../services/records/database';
+import type { Db } from '../../services/records/connection';
 import { deleteDraft, saveDraft, type DraftOwner } from '../../services/records/drafts';
 
 const AT_MOST_EVERY_MS = 200;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { sql } from 'kysely';
 import { fill, press, renderApp } from '../../../test/renderApp';
 import { countPatients } from '../../services/records/patients';
+import { sql } from '../../services/records/sql';
 
 test('onboarding leads to the empty list, where a patient can be added', async () => {
   const { db } = await renderApp({ settings: { disclaimerAccepted: false } });
@@ -19,6 +19,6 @@ test('onboarding leads to the empty list, where a patient can be added', async (
 });
 
 test('records from a newer version are refused with a clear screen', async () => {
-  await renderApp({ seed: db => sql`PRAGMA user_version = 99`.execute(db) });
+  await renderApp({ seed: db => db.query(sql`PRAGMA user_version = 99`) });
   expect(screen.getByText(/saved by a newer version of Eyefolk/)).toBeOnTheScreen();
 });

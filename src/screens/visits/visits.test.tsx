@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { aPatient } from '../../../dev/records/builders';
 import { fill, press, renderApp, settle } from '../../../test/renderApp';
 import { savePatient } from '../../services/records/patients';
-import { listReadings } from '../../services/records/visits';
+import { listReadings } from '../../services/records/readings';
 
 const patient = aPatient({ name: 'Ada Example' });
 const valueOf = label => screen.getByLabelText(label).props.value;

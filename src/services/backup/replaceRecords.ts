@@ -1,7 +1,7 @@
 import type { OnProgress } from '../../types/backup';
 import { archiveTools } from '../device/archiveTools';
 import { sweepPreviews } from '../drawings/sweep';
-import type { Db } from '../records/database';
+import type { Db } from '../records/connection';
 import type { OpenedArchive } from './openArchive';
 import { swapIn } from './swapIn';
 

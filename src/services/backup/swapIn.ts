@@ -1,5 +1,5 @@
 import type { OnProgress } from '../../types/backup';
-import type { Db } from '../records/database';
+import type { Db } from '../records/connection';
 import { totalOf } from '../records/everything';
 import { refill } from '../records/refill';
 import { putRecords } from '../records/store';

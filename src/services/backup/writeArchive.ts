@@ -5,7 +5,7 @@ import { toChunks, toJson } from '../../utils/backup/chunks';
 import { frameContext, writeContainer } from '../../utils/backup/container';
 import { refuseOversizeChunks } from '../../utils/backup/manifest';
 import { refuseOversizeArchive } from '../../utils/backup/refusals';
-import { atomically, type Db } from '../records/database';
+import type { Db } from '../records/connection';
 import { countRecords, forEachPage, totalOf } from '../records/everything';
 import { RECORD_KINDS } from '../records/rows';
 import type { ArchiveKey } from './key';
@@ -46,7 +46,7 @@ export function writeArchive(
     if (png) await add({ kind: 'preview', name, size: png.length }, png);
   }
 
-  return atomically(db, async trx => {
+  return db.transaction(async trx => {
     const counts = await countRecords(trx);
     let done = 0;
     for (const kind of RECORD_KINDS) {

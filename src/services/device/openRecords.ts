@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { connect, type Db } from '../records/database';
+import type { Db } from '../records/connection';
+import { connect } from '../records/database';
 import { claimRecords } from './soleInstance';
 
 export async function openRecords(): Promise<Db> {

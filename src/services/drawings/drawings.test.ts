@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { aDrawing, aPatient, aVisit } from '../../../dev/records/builders';
 import { openScratchRecords } from '../../../dev/sqlite/nodeSqlite';
 import { deletePatient } from '../deletePatient';
 import { previews } from '../device/previews';
 import { savePatient } from '../records/patients';
+import { sql } from '../records/sql';
 import { getRecord } from '../records/store';
 import { saveVisits } from '../records/visits';
 import { deleteDrawing, saveDrawing } from './drawings';
@@ -38,7 +38,7 @@ test('an edit replaces the PNG under a fresh, relative name', async () => {
 
 test.each([
   ['file', async () => jest.spyOn(previews, 'write').mockRejectedValue(new Error('full'))],
-  ['row', () => sql`CREATE TRIGGER jam BEFORE UPDATE ON drawing BEGIN SELECT raise(ABORT, 'full'); END`.execute(db)],
+  ['row', () => db.query(sql`CREATE TRIGGER jam BEFORE UPDATE ON drawing BEGIN SELECT raise(ABORT, 'full'); END`)],
 ])('when the %s cannot be written, the old drawing stays whole', async (_part, jam) => {
   await jam();
   await expect(saveDrawing(db, { ...drawing, strokes: [DOT, DOT] }, Uint8Array.of(2))).rejects.toThrow('full');

@@ -6,7 +6,7 @@ import { checkStrokes } from '../../utils/drawing/strokes';
 import { valueOf } from '../../utils/parsed';
 import { newId } from '../device/ids';
 import { previews } from '../device/previews';
-import { atomically, type Db } from '../records/database';
+import type { Db } from '../records/connection';
 import { deleteRecord, getRecord, putRecords } from '../records/store';
 import { requireOwner } from '../records/treatment/owner';
 import { requireLinkable } from '../records/visitLinks';
@@ -20,18 +20,20 @@ export async function saveDrawing(
 ): Promise<void> {
   valueOf(checkStrokes(drawing.strokes));
   const previewPath = `${newId()}.png`;
-  const replaced = await atomically(db, async trx => {
-    const { dob } = await requireOwner(trx, 'drawing', drawing);
-    valueOf(checkDay(drawing.date, DRAWING_DATE, { dob, today: dayOf(new Date()) }));
-    await requireLinkable(trx, drawing.patientId, drawing.visitId);
-    const stored = await getRecord(trx, 'drawing', drawing.id);
-    await previews.write(previewPath, png);
-    await putRecords(trx, 'drawing', [{ ...drawing, previewPath }]);
-    return stored;
-  }).catch(async (error: unknown) => {
-    await dropPreviews([{ previewPath }]);
-    throw error;
-  });
+  const replaced = await db
+    .transaction(async trx => {
+      const { dob } = await requireOwner(trx, 'drawing', drawing);
+      valueOf(checkDay(drawing.date, DRAWING_DATE, { dob, today: dayOf(new Date()) }));
+      await requireLinkable(trx, drawing.patientId, drawing.visitId);
+      const stored = await getRecord(trx, 'drawing', drawing.id);
+      await previews.write(previewPath, png);
+      await putRecords(trx, 'drawing', [{ ...drawing, previewPath }]);
+      return stored;
+    })
+    .catch(async (error: unknown) => {
+      await dropPreviews([{ previewPath }]);
+      throw error;
+    });
   if (replaced) await dropPreviews([replaced]);
 }
 

@@ -1,11 +1,7 @@
-import { Kysely, sql } from 'kysely';
 import { Refusal } from '../../utils/parsed';
-import { dialectFor, type SqliteHandle } from './driver';
+import { shareConnection, type Db, type SqliteHandle } from './connection';
 import { MIGRATIONS } from './migrations';
-import type { Tables } from './rows';
-
-/** The database, or a transaction on it. Inside a transaction use only its handle: the database waits for it. */
-export type Db = Kysely<Tables>;
+import { sql } from './sql';
 
 // Each page read from the file is a call out of SQLite, and audits read them by the thousand: so pages are large, and
 // up to 64 MiB of those that were needed stay cached. Sorting in memory also keeps records out of temporary files.
@@ -16,25 +12,21 @@ const PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`;
 
-/** Runs `work` in one transaction, joining the caller's if there is one. */
-export const atomically = <T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> =>
-  db.isTransaction ? work(db) : db.transaction().execute(work);
-
 async function migrate(db: Db, handle: SqliteHandle): Promise<void> {
-  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
+  const rows = await db.query<{ user_version: number }>(sql`PRAGMA user_version`);
   const version = rows[0]?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
     throw new Refusal('These records were saved by a newer version of Eyefolk. Update the app to open them.');
   }
   if (version === MIGRATIONS.length) return;
   const script = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length};`].join('\n');
-  await atomically(db, () => handle.execAsync(script));
+  await db.transaction(() => handle.execAsync(script));
 }
 
 /** Brings an open SQLite file up to date. A file that cannot be read is left as it is. */
 export async function connect(handle: SqliteHandle): Promise<Db> {
   await handle.execAsync(PRAGMAS);
-  const db = new Kysely<Tables>({ dialect: dialectFor(handle) });
+  const db = shareConnection(handle);
   await migrate(db, handle);
   return db;
 }

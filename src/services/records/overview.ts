@@ -1,8 +1,8 @@
 import type { Overview } from '../../types/views';
-import type { Db } from './database';
+import type { Db } from './connection';
+import { listMainReadings } from './readings';
 import { listOpenReviews } from './reviews';
 import { listRecords } from './store';
-import { listMainReadings } from './visits';
 
 export async function getOverview(db: Db, patientId: string): Promise<Overview> {
   const [readings, medications, procedures, reviews] = await Promise.all([

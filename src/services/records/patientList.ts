@@ -1,31 +1,31 @@
-import { sql, type RawBuilder } from 'kysely';
 import { FAMILY_ORDER, RELATION_MEANINGS } from '../../data/relations';
 import type { Day } from '../../types/records';
 import type { FamilyMember, ListedPatient } from '../../types/views';
 import { groupBy } from '../../utils/collections';
 import { fold } from '../../utils/text';
-import type { Db } from './database';
+import type { Db } from './connection';
+import { listMainReadings } from './readings';
 import { fromRow, type Tables } from './rows';
-import { listMainReadings } from './visits';
+import { allOf, join, sql, type Sql } from './sql';
 
 const MAX_SEARCH_WORDS = 20;
 
 const GENERATIONS = Object.entries(RELATION_MEANINGS).flatMap(([label, { kin, also = [] }]) =>
-  [fold(label), ...also].map(word => sql`WHEN ${sql.lit(word)} THEN ${sql.lit(FAMILY_ORDER.indexOf(kin))}`),
+  [fold(label), ...also].map(word => sql`WHEN ${word} THEN ${FAMILY_ORDER.indexOf(kin)}`),
 );
 
 /** True for patients whose name, ID, relation or diagnoses hold every word. `instr` has no wildcards to escape. */
-function matchesSearch(search: string): RawBuilder<boolean> {
+function matchesSearch(search: string): Sql {
   const words = fold(search).split(/[ ,]/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
-  return sql`${sql.join([sql`true`, ...words.map(word => sql`instr(searchKey, ${word})`)], sql` AND `)}`;
+  return allOf(words.map(word => sql`instr(searchKey, ${word})`));
 }
 
-async function listFrom(db: Db, source: RawBuilder<unknown>): Promise<ListedPatient[]> {
-  const { rows } = await sql<Tables['patient'] & { lastVisit: Day | null; hasDraft: number }>`
+async function listFrom(db: Db, source: Sql): Promise<ListedPatient[]> {
+  const rows = await db.query<Tables['patient'] & { lastVisit: Day | null; hasDraft: number }>(sql`
     SELECT patient.*,
       (SELECT max(date) FROM visit WHERE patientId = patient.id AND type <> 'home') AS lastVisit,
       EXISTS (SELECT 1 FROM draft WHERE draft.id = patient.id) AS hasDraft
-    FROM ${source}`.execute(db);
+    FROM ${source}`);
   return rows.map(row => ({ ...fromRow('patient', row), lastVisit: row.lastVisit, hasDraft: row.hasDraft === 1 }));
 }
 
@@ -41,7 +41,7 @@ export const listFamily = (db: Db, search: string, offset: number, limit: number
   listFrom(
     db,
     sql`(
-      SELECT id, nameKey, dob, CASE lower(relation) ${sql.join(GENERATIONS, sql` `)} ELSE ${FAMILY_ORDER.length} END AS place
+      SELECT id, nameKey, dob, CASE lower(relation) ${join(GENERATIONS, ' ')} ELSE ${FAMILY_ORDER.length} END AS place
       FROM patient WHERE relation > '' AND ${matchesSearch(search)}
       UNION ALL SELECT * FROM (
         SELECT id, nameKey, '', ${FAMILY_ORDER.length + 1} FROM patient WHERE ${matchesSearch(search)} AND relation IS NULL

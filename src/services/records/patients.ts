@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { FREE_PATIENT_LIMIT } from '../../data/limits';
 import { ME, RELATIONS } from '../../data/relations';
 import type { Patient, PatientInput } from '../../types/records';
@@ -8,9 +7,9 @@ import { checkDay } from '../../utils/dateEntry';
 import { Refusal, valueOf } from '../../utils/parsed';
 import { alreadyMe } from '../../utils/person';
 import { fold, spelledAsIn } from '../../utils/text';
-import { atomically, type Db } from './database';
-import { fromRow } from './rows';
-import { DATED_BY, getRecord, putRecords } from './store';
+import type { Db } from './connection';
+import { join, raw, sql } from './sql';
+import { DATED_BY, getRecord, putRecords, selectRecords } from './store';
 
 export class LimitReached extends Refusal {
   constructor() {
@@ -19,8 +18,8 @@ export class LimitReached extends Refusal {
 }
 
 export async function countPatients(db: Db): Promise<number> {
-  const row = await db.selectFrom('patient').select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
-  return row.count;
+  const [row] = await db.query<{ count: number }>(sql`SELECT count(*) AS count FROM patient`);
+  return row?.count ?? 0;
 }
 
 export const hasRoom = async (db: Db, entitled: boolean): Promise<boolean> =>
@@ -36,30 +35,20 @@ export async function requirePatient(db: Db, id: string): Promise<Patient> {
 export async function listHoldings(db: Db, patientId: string): Promise<Holding[]> {
   const selects = Object.entries(DATED_BY).map(
     ([kind, column]) => sql`
-      SELECT ${kind} AS kind, count(*) AS count, min(${sql.id(column)}) AS earliest
-      FROM ${sql.id(kind)} WHERE patientId = ${patientId}`,
+      SELECT ${kind} AS kind, count(*) AS count, min(${raw(column)}) AS earliest
+      FROM ${raw(kind)} WHERE patientId = ${patientId}`,
   );
-  return (await sql<Holding>`${sql.join(selects, sql` UNION ALL `)}`.execute(db)).rows;
+  return db.query(join(selects, ' UNION ALL '));
 }
 
 /** Someone else with the same ID/MRN, or the same name and birth date: most likely the same person. */
 export async function findLookalike(db: Db, { id, name, dob, mrn }: PatientInput): Promise<Patient | null> {
-  const row = await db
-    .selectFrom('patient')
-    .selectAll()
-    .where('id', '!=', id)
-    .where(sql<boolean>`(mrn = ${mrn} COLLATE NOCASE OR nameKey = ${fold(name)} AND dob = ${dob})`)
-    .limit(1)
-    .executeTakeFirst();
-  return row ? fromRow('patient', row) : null;
+  const alike = sql`mrn = ${mrn} COLLATE NOCASE OR nameKey = ${fold(name)} AND dob = ${dob}`;
+  return (await selectRecords(db, 'patient', sql`WHERE id <> ${id} AND (${alike}) LIMIT 1`))[0] ?? null;
 }
 
 async function refuseSecondMe(db: Db, id: string): Promise<void> {
-  const me = await db
-    .selectFrom('patient')
-    .select(['id', 'name'])
-    .where('relation', '=', sql.lit(ME))
-    .executeTakeFirst();
+  const [me] = await selectRecords(db, 'patient', sql`WHERE relation = ${ME}`);
   if (me && me.id !== id) throw new Refusal(alreadyMe(me));
 }
 
@@ -71,7 +60,7 @@ async function refuseBirthAfterRecords(db: Db, { id, dob }: PatientInput): Promi
 }
 
 export function savePatient(db: Db, input: PatientInput, entitled: boolean, now = new Date()): Promise<Patient> {
-  return atomically(db, async trx => {
+  return db.transaction(async trx => {
     if (!input.name.trim()) throw new Refusal('Enter a name');
     valueOf(checkDay(input.dob, 'Date of birth', { today: dayOf(now) }));
     const stored = await getRecord(trx, 'patient', input.id);
@@ -88,7 +77,4 @@ export function savePatient(db: Db, input: PatientInput, entitled: boolean, now 
 }
 
 /** Everyone who has a relation label. */
-export async function listRelatives(db: Db): Promise<Patient[]> {
-  const rows = await db.selectFrom('patient').selectAll().where('relation', 'is not', null).execute();
-  return rows.map(row => fromRow('patient', row));
-}
+export const listRelatives = (db: Db): Promise<Patient[]> => selectRecords(db, 'patient', sql`WHERE relation > ''`);

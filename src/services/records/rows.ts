@@ -11,9 +11,7 @@ interface SearchKeys {
 }
 type KeysOf<K> = Record<K extends keyof SearchKeys ? SearchKeys[K] : never, string>;
 
-export type Tables = { [K in RecordKind]: Stored<Records[K]> & KeysOf<K> } & {
-  draft: { id: string; patientId: string; visitId: string | null; form: string };
-};
+export type Tables = { [K in RecordKind]: Stored<Records[K]> & KeysOf<K> };
 
 interface Layout<K extends RecordKind> {
   /** Every field of the record, so that a new one fails to compile until it is stored. */

@@ -1,11 +1,11 @@
-import { CompiledQuery, sql } from 'kysely';
 import { MAX_TEXT_CHARS } from '../../data/limits';
 import type { RecordKind, Records } from '../../types/records';
 import type { DatedKind } from '../../types/views';
 import { Refusal } from '../../utils/parsed';
 import { formatCount } from '../../utils/text';
-import { atomically, type Db } from './database';
+import type { Db } from './connection';
 import { fromRow, toRow } from './rows';
+import { listed, raw, sql, type Sql } from './sql';
 
 // Reads and writes that are the same for every kind of record. Each kind's own module checks its rules first.
 
@@ -29,43 +29,48 @@ function refuseOverlongText(record: object): void {
   }
 }
 
-// Unless the rows are materialised, SQLite prints and parses each one again for every column.
-const upsertInto = (kind: RecordKind, columns: string[]): string => `
-  INSERT INTO "${kind}" (${columns.map(name => `"${name}"`).join()})
-  WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-  SELECT ${columns.map((_, index) => `cells ->> ${index}`).join()} FROM given WHERE true
-  ON CONFLICT (id) DO UPDATE SET ${columns.flatMap(name => (name === 'id' ? [] : `"${name}" = excluded."${name}"`)).join()}`;
+function upsert(kind: RecordKind, rows: Record<string, unknown>[]): Sql {
+  const columns = Object.keys(rows[0] ?? {}).map(name => `"${name}"`);
+  const cells = columns.map((_, index) => `cells ->> ${index}`);
+  const updates = columns.filter(name => name !== '"id"').map(name => `${name} = excluded.${name}`);
+  // Unless the rows are materialised, SQLite prints and parses each one again for every column.
+  return sql`
+    INSERT INTO ${raw(kind)} (${raw(columns.join())})
+    WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(${JSON.stringify(rows.map(Object.values))}))
+    SELECT ${raw(cells.join())} FROM given WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${raw(updates.join())}`;
+}
 
 /** Inserts records, or updates those whose id exists. Each batch is one JSON parameter, as calls cost more than rows. */
 export function putRecords<K extends RecordKind>(db: Db, kind: K, records: readonly Records[K][]): Promise<void> {
-  return atomically(db, async trx => {
+  return db.transaction(async trx => {
     records.forEach(refuseOverlongText);
     for (let start = 0; start < records.length; start += ROWS_PER_BATCH) {
       const rows = records.slice(start, start + ROWS_PER_BATCH).map(record => toRow(kind, record));
-      const upsert = upsertInto(kind, Object.keys(rows[0] ?? {}));
-      await trx.executeQuery(CompiledQuery.raw(upsert, [JSON.stringify(rows.map(Object.values))]));
+      await trx.query(upsert(kind, rows));
     }
   });
 }
 
-export async function getRecords<K extends RecordKind>(db: Db, kind: K, ids: readonly string[]): Promise<Records[K][]> {
-  if (!ids.length) return [];
-  const { rows } = await sql<RowOf<K>>`
-    SELECT * FROM ${sql.id(kind)} WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`.execute(db);
-  return rows.map(row => fromRow(kind, row));
+/** The records of a kind that a WHERE, ORDER BY or LIMIT gives. */
+export async function selectRecords<K extends RecordKind>(db: Db, kind: K, clauses: Sql): Promise<Records[K][]> {
+  return (await db.query<RowOf<K>>(sql`SELECT * FROM ${raw(kind)} ${clauses}`)).map(row => fromRow(kind, row));
 }
+
+export const getRecords = async <K extends RecordKind>(
+  db: Db,
+  kind: K,
+  ids: readonly string[],
+): Promise<Records[K][]> => (ids.length ? selectRecords(db, kind, sql`WHERE id IN ${listed(ids)}`) : []);
 
 export const getRecord = async <K extends RecordKind>(db: Db, kind: K, id: string): Promise<Records[K] | null> =>
   (await getRecords(db, kind, [id]))[0] ?? null;
 
 /** One patient's records of a kind, oldest first. */
-export async function listRecords<K extends DatedKind>(db: Db, kind: K, patientId: string): Promise<Records[K][]> {
-  const { rows } = await sql<RowOf<K>>`
-    SELECT * FROM ${sql.id(kind)} WHERE patientId = ${patientId} ORDER BY ${sql.id(DATED_BY[kind])}, rowid`.execute(db);
-  return rows.map(row => fromRow(kind, row));
-}
+export const listRecords = <K extends DatedKind>(db: Db, kind: K, patientId: string): Promise<Records[K][]> =>
+  selectRecords(db, kind, sql`WHERE patientId = ${patientId} ORDER BY ${raw(DATED_BY[kind])}, rowid`);
 
 /** Foreign keys delete what belongs to the record, and unlink what only refers to it. */
 export async function deleteRecord(db: Db, kind: RecordKind, id: string): Promise<void> {
-  await sql`DELETE FROM ${sql.id(kind)} WHERE id = ${id}`.execute(db);
+  await db.query(sql`DELETE FROM ${raw(kind)} WHERE id = ${id}`);
 }

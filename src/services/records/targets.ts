@@ -4,7 +4,7 @@ import { dayOf, formatDay } from '../../utils/calendar';
 import { checkDay } from '../../utils/dateEntry';
 import { Refusal, valueOf } from '../../utils/parsed';
 import { checkPressure, describePressure } from '../../utils/pressure';
-import { atomically, type Db } from './database';
+import type { Db } from './connection';
 import { listRecords, putRecords } from './store';
 import { requireOwner } from './treatment/owner';
 
@@ -21,7 +21,7 @@ async function refuseSecondOfDay(db: Db, { id, patientId, eye, date }: Target): 
 
 /** Adds or replaces targets: all of them, or none. */
 export const saveTargets = (db: Db, targets: readonly Target[], now = new Date()): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     for (const target of targets) {
       const { dob } = await requireOwner(trx, 'target', target);
       valueOf(checkDay(target.date, 'Target date', { dob, today: dayOf(now) }));

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import type { DatedKind, TimelineEntry, TimelineFilter } from '../../types/views';
 import { groupBy } from '../../utils/collections';
-import type { Db } from './database';
+import type { Db } from './connection';
+import { empty, join, raw, sql } from './sql';
 import { DATED_BY, getRecords } from './store';
 import { getVisits } from './visits';
 
@@ -14,12 +14,12 @@ export async function listTimeline(
 ): Promise<TimelineEntry[]> {
   const selects = Object.entries(DATED_BY).map(
     ([kind, column]) => sql`
-      SELECT ${kind} AS kind, id, ${sql.id(column)} AS day, ${kind === 'visit' ? sql`time` : null} AS time, rowid AS added
-      FROM ${sql.id(kind)} WHERE patientId = ${patientId} ${kind === 'visit' && !withHome ? sql`AND type <> 'home'` : sql``}`,
+      SELECT ${kind} AS kind, id, ${raw(column)} AS day, ${kind === 'visit' ? sql`time` : null} AS time, rowid AS added
+      FROM ${raw(kind)} WHERE patientId = ${patientId} ${kind === 'visit' && !withHome ? sql`AND type <> 'home'` : empty}`,
   );
-  const { rows } = await sql<{ kind: DatedKind; id: string }>`
-    ${sql.join(selects, sql` UNION ALL `)}
-    ORDER BY day DESC, time DESC, kind, added DESC LIMIT ${limit} OFFSET ${offset}`.execute(db);
+  const rows = await db.query<{ kind: DatedKind; id: string }>(sql`
+    ${join(selects, ' UNION ALL ')}
+    ORDER BY day DESC, time DESC, kind, added DESC LIMIT ${limit} OFFSET ${offset}`);
 
   const groups = await Promise.all(
     [...groupBy(rows, row => row.kind)].map(([kind, ofKind]) => {

@@ -1,20 +1,13 @@
-import { sql } from 'kysely';
 import type { FullVisit, Visit } from '../../types/records';
 import { Refusal } from '../../utils/parsed';
-import type { Db } from './database';
+import type { Db } from './connection';
 import { getRecords } from './store';
+import { listClinicDays } from './visitHistory';
 import { getVisits } from './visits';
 
 /** The visits that a record can be linked to, oldest first. */
 export async function listClinicVisits(db: Db, patientId: string): Promise<FullVisit[]> {
-  const rows = await db
-    .selectFrom('visit')
-    .select('id')
-    .where('patientId', '=', patientId)
-    .where('type', '!=', 'home')
-    .orderBy(sql`date, rowid`)
-    .execute();
-  const ids = rows.map(row => row.id);
+  const ids = (await listClinicDays(db, patientId)).map(visit => visit.id);
   const visits = new Map((await getVisits(db, ids)).map(visit => [visit.id, visit]));
   return ids.flatMap(id => visits.get(id) ?? []);
 }

@@ -5,11 +5,12 @@ import { reviewsInDoubt } from '../../utils/visits/reviews';
 import { getDraft, saveDraft } from './drafts';
 import { listPatients } from './patientList';
 import { savePatient } from './patients';
+import { listMainReadings, listReadings } from './readings';
 import { clearReview, listOpenReviews } from './reviews';
 import { deleteRecord, listRecords, putRecords } from './store';
 import { listTimeline } from './timeline';
 import { countVisitLinks, listClinicDays } from './visitHistory';
-import { getVisit, listMainReadings, listReadings, saveVisit } from './visits';
+import { getVisit, saveVisit } from './visits';
 
 let db, patientId;
 beforeEach(async () => {

@@ -6,9 +6,10 @@ import type { Report } from '../../utils/reports/model';
 import { procedureReport, visitReport } from '../../utils/reports/recordReports';
 import { summaryReport } from '../../utils/reports/summary';
 import { readChartRecords } from '../records/chartRecords';
-import type { Db } from '../records/database';
+import type { Db } from '../records/connection';
 import { requirePatient } from '../records/patients';
-import { fromRow } from '../records/rows';
+import { sql } from '../records/sql';
+import { selectRecords } from '../records/store';
 import { getVisit, getVisits } from '../records/visits';
 
 export async function readReport(db: Db, wanted: StackRoutes['Report'], unit: AcuityUnit, today: Day): Promise<Report> {
@@ -28,9 +29,9 @@ export async function readReport(db: Db, wanted: StackRoutes['Report'], unit: Ac
 
   const [visit, notes, drawings] = await Promise.all([
     getVisit(db, wanted.recordId),
-    db.selectFrom('annotation').selectAll().where('visitId', '=', wanted.recordId).orderBy('date').execute(),
-    db.selectFrom('drawing').selectAll().where('visitId', '=', wanted.recordId).orderBy('eye').execute(),
+    selectRecords(db, 'annotation', sql`WHERE visitId = ${wanted.recordId} ORDER BY date`),
+    selectRecords(db, 'drawing', sql`WHERE visitId = ${wanted.recordId} ORDER BY eye`),
   ]);
   if (visit?.patientId !== patientId) throw missing;
-  return visitReport(sources, visit, { notes, drawings: drawings.map(row => fromRow('drawing', row)) });
+  return visitReport(sources, visit, { notes, drawings });
 }

@@ -11,7 +11,7 @@ const MARCH = { from: '2023-03-01', to: '2023-03-31', type: null };
 const patient = aPatient({ name: 'Ada Example', mrn: 'A-1042' });
 let db;
 beforeEach(async () => savePatient((db = await openScratchRecords()), patient, true));
-afterEach(() => db.destroy());
+afterEach(() => db.close());
 
 async function link(date, measurements, type = 'review') {
   if (!measurements) return null;

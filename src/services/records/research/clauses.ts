@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import type { Criterion } from '../../../types/query';
 import type { Day, QueryField } from '../../../types/records';
 import { listKey } from '../rows';
-import { bestAcuityRow, jsonOf, measurementJson, type Sql } from './fragments';
+import { allOf, empty, join, raw, sql, type Sql } from '../sql';
+import { bestAcuityRow, jsonOf, measurementJson } from './fragments';
 
 /** Two expressions about a row of `patient`: whether it matches, and why, as `Evidence` in JSON. */
 export interface Clause {
@@ -16,28 +16,26 @@ const VISIT = jsonOf('visit', ['id', 'date', 'time', 'type']);
 const PROCEDURE = jsonOf('procedure', ['date', 'eye', 'type', 'drug', 'preVisitId', 'postVisitId']);
 const MEDICATION = jsonOf('medication', ['name', 'eye', 'start', 'stop']);
 
-export const allOf = (tests: Sql[]): Sql => (tests.length ? sql`(${sql.join(tests, sql` AND `)})` : sql`true`);
-
 // The "+" stops newer SQLite from turning each of these into a join, which would pair every procedure with every reading.
 const exists = (rows: Sql): Sql => sql`+EXISTS (SELECT 1 ${rows})`;
 
 function compare(column: Sql, { op, low, high }: Criterion): Sql {
   if (op === 'contains') return sql`instr(${column}, ${low})`;
-  return op === 'between' ? sql`${column} BETWEEN ${low} AND ${high}` : sql`${column} ${sql.raw(SIGNS[op])} ${low}`;
+  return op === 'between' ? sql`${column} BETWEEN ${low} AND ${high}` : sql`${column} ${raw(SIGNS[op])} ${low}`;
 }
 
 const meets = (column: string, criteria: Criterion[]): Sql =>
-  allOf(criteria.map(criterion => compare(sql.raw(column), criterion)));
+  allOf(criteria.map(criterion => compare(raw(column), criterion)));
 
 /** The patient has such a record, and the latest one is shown. */
 function hasRecord(kind: 'visit' | 'procedure' | 'medication', test: Sql): Clause {
   const json = { visit: VISIT, procedure: PROCEDURE, medication: MEDICATION }[kind];
-  const records = sql`FROM ${sql.id(kind)} WHERE ${sql.id(kind, 'patientId')} = patient.id AND ${test}`;
+  const records = sql`FROM ${raw(kind)} WHERE ${raw(kind)}.patientId = patient.id AND ${test}`;
   return {
     holds: exists(records),
     evidence: sql`(
-      SELECT json_object('kind', ${sql.lit(kind)}, ${sql.lit(kind)}, ${json}) ${records}
-      ORDER BY ${sql.id(kind === 'medication' ? 'start' : 'date')} DESC LIMIT 1)`,
+      SELECT json_object('kind', ${kind}, ${kind}, ${json}) ${records}
+      ORDER BY ${raw(kind === 'medication' ? 'start' : 'date')} DESC LIMIT 1)`,
   };
 }
 
@@ -48,7 +46,7 @@ const either = (first: Clause, second: Clause): Clause => ({
 
 /** Whether a `listKey` column has the text as a whole entry, or under "contains" as a part of one. */
 const lists = (column: string, { op, low, text }: Criterion): Sql =>
-  sql`instr(${sql.raw(column)}, ${op === 'contains' ? low : listKey([text])})`;
+  sql`instr(${raw(column)}, ${op === 'contains' ? low : listKey([text])})`;
 
 // The "+" keeps SQLite on the patient's own procedures, and off the index of everyone's by type.
 const ofType = (criterion: Criterion): Sql => meets('+procedure.typeKey', [criterion]);
@@ -110,8 +108,8 @@ function inOneEye(acuities: Criterion[], pressures: Criterion[], dates: Criterio
       SELECT json_object(
         'kind', 'readings',
         'visit', json((SELECT ${VISIT} FROM visit WHERE visit.id = reading.visitId)),
-        'readings', json_array(${sql.join([...shown, measurementJson('reading')])}),
-        'procedures', json_array(${sql.join(operated.map(nearestProcedure))}))
+        'readings', json_array(${join([...shown, measurementJson('reading')])}),
+        'procedures', json_array(${operated.length ? join(operated.map(nearestProcedure)) : empty}))
       FROM measurement AS reading
       WHERE reading.rowid = (SELECT reading.rowid ${readings} ORDER BY reading.date DESC, reading.value DESC LIMIT 1))`,
   };

@@ -10,7 +10,7 @@ import { listSavedQueries, saveQuery } from './savedQueries';
 const TODAY = '2025-02-28';
 let db;
 beforeEach(async () => (db = await openScratchRecords()));
-afterEach(() => db.destroy());
+afterEach(() => db.close());
 
 async function add(name, { visits = [], procedures = [], medications = [], ...details } = {}) {
   const { id: patientId } = await savePatient(db, aPatient({ name, ...details }), true);

@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
 import type { Evidence, MatchedReadings, Query, QueryMatch } from '../../../types/query';
 import type { Day } from '../../../types/records';
 import { criteriaOf } from '../../../utils/research/conditions';
-import type { Db } from '../database';
+import type { Db } from '../connection';
 import { fromRow, type Tables } from '../rows';
-import { allOf, clausesOf, type Clause } from './clauses';
+import { allOf, join, sql } from '../sql';
+import { clausesOf, type Clause } from './clauses';
 
 type Lists = 'diagnoses' | 'riskFactors' | 'evidence';
 type StoredEvidence =
@@ -24,9 +24,9 @@ const readEvidence = (stored: StoredEvidence): Evidence =>
 /** The ids of every matching patient, by name. They come as one value, since rows cost more to hand over than to find. */
 export async function findMatches(db: Db, query: Query, today: Day): Promise<string[]> {
   const tests = alternativesOf(query, today).map(clauses => allOf(clauses.map(clause => clause.holds)));
-  const { rows } = await sql<{ ids: string }>`
+  const rows = await db.query<{ ids: string }>(sql`
     SELECT json_group_array(id) AS ids
-    FROM (SELECT id FROM patient WHERE ${sql.join(tests, sql` OR `)} ORDER BY nameKey, id)`.execute(db);
+    FROM (SELECT id FROM patient WHERE ${join(tests, ' OR ')} ORDER BY nameKey, id)`);
   return rows.flatMap(row => JSON.parse(row.ids) as string[]);
 }
 
@@ -35,9 +35,9 @@ export async function explainMatches(db: Db, query: Query, today: Day, ids: read
   const evidence = alternativesOf(query, today).flatMap(clauses =>
     clauses.map(clause => sql`json(${clause.evidence})`),
   );
-  const { rows } = await sql<Omit<QueryMatch, Lists> & Record<Lists, string>>`
-    SELECT id, name, dob, sex, mrn, relation, diagnoses, riskFactors, json_array(${sql.join(evidence)}) AS evidence
-    FROM patient WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)})) ORDER BY nameKey, id`.execute(db);
+  const rows = await db.query<Omit<QueryMatch, Lists> & Record<Lists, string>>(sql`
+    SELECT id, name, dob, sex, mrn, relation, diagnoses, riskFactors, json_array(${join(evidence)}) AS evidence
+    FROM patient WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)})) ORDER BY nameKey, id`);
   return rows.map(row => ({
     ...row,
     diagnoses: JSON.parse(row.diagnoses) as string[],

@@ -159,7 +159,7 @@ describe.each(CLINICS)('clinic %i', seed => {
       await putRecords(db, 'medication', medications);
     }
   });
-  afterAll(() => db.destroy());
+  afterAll(() => db.close());
 
   test('queries find the same patients, each with a reason', async () => {
     let selective = 0;

@@ -2,12 +2,12 @@ import type { Day, Medication } from '../../../types/records';
 import { checkDay } from '../../../utils/dateEntry';
 import { checkStop, stopOnChange } from '../../../utils/medications';
 import { Refusal, valueOf } from '../../../utils/parsed';
-import { atomically, type Db } from '../database';
+import type { Db } from '../connection';
 import { getRecord, putRecords } from '../store';
 import { requireOwner } from './owner';
 
 export const saveMedication = (db: Db, medication: Medication): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     const { dob } = await requireOwner(trx, 'medication', medication);
     const start = valueOf(checkDay(medication.start, 'Start date', { dob }));
     if (medication.stop !== null) valueOf(checkStop(valueOf(checkDay(medication.stop, 'Stop date', {})), start));
@@ -21,11 +21,11 @@ async function requireMedication(db: Db, id: string): Promise<Medication> {
 }
 
 export const stopMedication = (db: Db, id: string, stop: Day): Promise<void> =>
-  atomically(db, async trx => saveMedication(trx, { ...(await requireMedication(trx, id)), stop }));
+  db.transaction(async trx => saveMedication(trx, { ...(await requireMedication(trx, id)), stop }));
 
 /** Stops one medicine on the day that the next starts: both, or neither. */
 export const changeMedication = (db: Db, replacedId: string, next: Medication): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     const replaced = await requireMedication(trx, replacedId);
     await requireOwner(trx, 'medication', { id: replacedId, patientId: next.patientId });
     await saveMedication(trx, { ...replaced, stop: valueOf(stopOnChange(replaced, next.start)) });

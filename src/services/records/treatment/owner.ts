@@ -1,7 +1,7 @@
 import type { Patient } from '../../../types/records';
 import type { DatedKind } from '../../../types/views';
 import { Refusal } from '../../../utils/parsed';
-import type { Db } from '../database';
+import type { Db } from '../connection';
 import { requirePatient } from '../patients';
 import { getRecords } from '../store';
 

@@ -5,7 +5,7 @@ import { checkDay } from '../../../utils/dateEntry';
 import { Refusal, valueOf } from '../../../utils/parsed';
 import { realComplications } from '../../../utils/procedures';
 import { linkProblems, postOpOffers, type PostOpOffer } from '../../../utils/treatment/opLinks';
-import { atomically, type Db } from '../database';
+import type { Db } from '../connection';
 import { getRecord, listRecords, putRecords } from '../store';
 import { listClinicVisits, requireLinkable } from '../visitLinks';
 import { requireOwnerOfAll } from './owner';
@@ -22,7 +22,7 @@ async function checkProcedures(db: Db, patientId: string, procedures: Procedure[
 
 /** Adds or replaces procedures: all of them, or none. */
 export const saveProcedures = (db: Db, procedures: readonly Procedure[], now = new Date()): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     for (const [patientId, ofPatient] of groupBy(procedures, one => one.patientId)) {
       await checkProcedures(trx, patientId, ofPatient, dayOf(now));
     }
@@ -42,7 +42,7 @@ export async function listPostOpOffers(
 }
 
 export const linkPostOp = (db: Db, procedureId: string, postVisitId: string): Promise<void> =>
-  atomically(db, async trx => {
+  db.transaction(async trx => {
     const procedure = await getRecord(trx, 'procedure', procedureId);
     if (!procedure) throw new Refusal('This procedure has been deleted.');
     await saveProcedure(trx, { ...procedure, postVisitId });

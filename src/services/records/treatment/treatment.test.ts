@@ -26,7 +26,7 @@ beforeEach(async () => {
   ]);
   await saveMedication(db, timolol);
 });
-afterEach(() => db.destroy());
+afterEach(() => db.close());
 
 test.each([
   [() => stopMedication(db, timolol.id, '2019-12-31'), /Stop date cannot be before the start/],
