@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { themed } from '../theme/themed';
 
 interface Props extends AccessibilityProps {
   onPress: () => void;
@@ -9,11 +9,22 @@ interface Props extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** A button of any shape that shows when it is pressed. */
-export function Tappable({ onPress, children, ...rest }: Props): ReactElement {
+/** A button of any shape that shows when it is pressed. Paper's TouchableRipple would bundle a second icon font. */
+export function Tappable({ onPress, style, children, ...rest }: Props): ReactElement {
+  const styles = useStyles();
   return (
-    <TouchableRipple borderless role="button" onPress={() => onPress()} {...rest}>
-      <>{children}</>
-    </TouchableRipple>
+    <Pressable role="button" onPress={() => onPress()} style={[styles.clip, style]} {...rest}>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && <View style={styles.shade} />}
+        </>
+      )}
+    </Pressable>
   );
 }
+
+const useStyles = themed(({ text }) => ({
+  clip: { overflow: 'hidden' },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: text, opacity: 0.12, pointerEvents: 'none' },
+}));
