@@ -1,11 +1,11 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 // Every person in the browser tests is fictional.
 
 /** Fails a test whose page throws or logs an error. */
 export const test = base.extend({
   page: async ({ page }, run) => {
-    const errors = [];
+    const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => message.type() === 'error' && errors.push(message.text()));
     await run(page);
@@ -14,19 +14,24 @@ export const test = base.extend({
 });
 export { expect };
 
-// Screens under the top one stay in the page, hidden.
-export const text = (page, words) => page.getByText(words).filter({ visible: true });
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-export const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+type Scope = Page | Locator;
+type Name = string | RegExp;
+type Fields = Record<string, string>;
+type Details = Partial<{ dob: string; relation: string; diagnoses: string[]; fields: Fields }>;
 
-export async function fill(page, fields) {
+// Screens under the top one stay in the page, hidden.
+export const text = (page: Scope, words: Name) => page.getByText(words).filter({ visible: true });
+export const button = (page: Scope, name: Name) => page.getByRole('button', { name, exact: true });
+export const field = (page: Scope, name: Name) => page.getByRole('textbox', { name, exact: true });
+export const radio = (page: Scope, name: Name) => page.getByRole('radio', { name, exact: true });
+export const tick = (page: Scope, name: Name) => page.getByRole('checkbox', { name, exact: true });
+export const tab = (page: Scope, name: Name) => page.getByRole('tab', { name, exact: true });
+
+export async function fill(page: Scope, fields: Fields) {
   for (const [name, value] of Object.entries(fields)) await field(page, name).fill(value);
 }
 
-export async function startFresh(page, mode = 'Clinician') {
+export async function startFresh(page: Page, mode = 'Clinician') {
   await page.goto('/');
   await radio(page, new RegExp(`^${mode}`)).click();
   await tick(page, 'I accept').click();
@@ -34,7 +39,8 @@ export async function startFresh(page, mode = 'Clinician') {
 }
 
 /** From the list. Ends on the new patient's page. */
-export async function addPatient(page, name, { dob = '1 Mar 1960', relation, diagnoses = [], fields = {} } = {}) {
+export async function addPatient(page: Page, name: string, details: Details = {}) {
+  const { dob = '1 Mar 1960', relation, diagnoses = [], fields = {} } = details;
   await button(page, /^Add (patient|family member)$/).click();
   await fill(page, { Name: name, 'Date of birth': dob, ...fields });
   if (relation) await radio(page, relation).click();
@@ -43,7 +49,7 @@ export async function addPatient(page, name, { dob = '1 Mar 1960', relation, dia
 }
 
 /** From a patient's page, and back to it. */
-export async function addVisit(page, date, fields = {}, type) {
+export async function addVisit(page: Page, date: string, fields: Fields = {}, type?: string) {
   await button(page, 'Add visit').click();
   await fill(page, { 'Visit date': date, ...fields });
   if (type) await radio(page, type).click();
@@ -51,10 +57,10 @@ export async function addVisit(page, date, fields = {}, type) {
 }
 
 /** Saves a form that returns to the patient's page. */
-export async function save(page) {
+export async function save(page: Page) {
   await button(page, 'Save').click();
   await expect(tab(page, 'Timeline')).toBeVisible();
 }
 
-export const back = page => button(page, 'Back').click();
-export const answer = (page, name) => button(page.getByRole('dialog'), name).click();
+export const back = (page: Page) => button(page, 'Back').click();
+export const answer = (page: Scope, name: Name) => button(page.getByRole('dialog'), name).click();
