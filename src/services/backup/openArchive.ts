@@ -21,7 +21,7 @@ export interface OpenedArchive {
   readInto(reader: ChunkReader): Promise<void>;
 }
 
-const YIELD_EVERY_CHUNKS = 20;
+const YIELD_EVERY_CHUNKS = 4;
 
 export async function openArchive(
   container: Container,
