@@ -20,8 +20,8 @@ type PackedReading = [
 ];
 
 /**
- * The readings of some visits `v`, oldest first, with each visit's together. They come as one JSON value,
- * because years of home readings take far longer to hand over row by row than to find.
+ * The readings of some visits `v`, oldest first, with each visit's together and a day's post-op visit after its others.
+ * They come as one JSON value, because years of home readings take far longer to hand over row by row than to find.
  */
 async function readingsWhere(db: Db, condition: Sql): Promise<Reading[]> {
   const rows = await db.query<{ packed: string }>(sql`
@@ -30,7 +30,7 @@ async function readingsWhere(db: Db, condition: Sql): Promise<Reading[]> {
         v.id, v.patientId, v.date, v.time, v.type = 'home',
         m.id, m.eye, m.kind, m.value, m.iopMethod,
         m.vaText, m.vaNotation, m.corrected, m.pinhole
-      ) ORDER BY v.date, v.time, v.createdAt, v.rowid, m.rowid
+      ) ORDER BY v.date, v.time, v.type = 'postop', v.createdAt, v.rowid, m.rowid
     ) AS packed
     FROM visit AS v JOIN measurement AS m ON m.visitId = v.id WHERE ${condition}`);
   return (JSON.parse(rows[0]?.packed ?? '[]') as PackedReading[]).map(

@@ -5,7 +5,7 @@ import { empty, join, raw, sql } from './sql';
 import { DATED_BY, getRecords } from './store';
 import { getVisits } from './visits';
 
-/** One page of all that a patient has, newest first. */
+/** One page of all that a patient has, newest first: within a day, post-op visits, procedures, then other visits. */
 export async function listTimeline(
   db: Db,
   { patientId, withHome }: TimelineFilter,
@@ -14,12 +14,13 @@ export async function listTimeline(
 ): Promise<TimelineEntry[]> {
   const selects = Object.entries(DATED_BY).map(
     ([kind, column]) => sql`
-      SELECT ${kind} AS kind, id, ${raw(column)} AS day, ${kind === 'visit' ? sql`time` : null} AS time, rowid AS added
+      SELECT ${kind} AS kind, id, ${raw(column)} AS day, rowid AS added,
+        ${kind === 'visit' ? sql`time, type = 'postop' AS postOp` : sql`NULL AS time, 0 AS postOp`}
       FROM ${raw(kind)} WHERE patientId = ${patientId} ${kind === 'visit' && !withHome ? sql`AND type <> 'home'` : empty}`,
   );
   const rows = await db.query<{ kind: DatedKind; id: string }>(sql`
     ${join(selects, ' UNION ALL ')}
-    ORDER BY day DESC, time DESC, kind, added DESC LIMIT ${limit} OFFSET ${offset}`);
+    ORDER BY day DESC, time DESC, postOp DESC, kind, added DESC LIMIT ${limit} OFFSET ${offset}`);
 
   const groups = await Promise.all(
     [...groupBy(rows, row => row.kind)].map(([kind, ofKind]) => {

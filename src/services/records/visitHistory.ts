@@ -7,7 +7,9 @@ import { selectRecords } from './store';
 const VISITS_THAT_SHOW_HABITS = 20;
 
 export const listClinicDays = (db: Db, patientId: string): Promise<Pick<Visit, 'id' | 'date'>[]> =>
-  db.query(sql`SELECT id, date FROM visit WHERE patientId = ${patientId} AND type <> 'home' ORDER BY date, rowid`);
+  db.query(sql`
+    SELECT id, date FROM visit WHERE patientId = ${patientId} AND type <> 'home'
+    ORDER BY date, type = 'postop', rowid`);
 
 /** The readings of the clinic visits, or of the home readings, that were entered last. */
 export const listLastEntered = (db: Db, patientId: string, atHome: boolean): Promise<Measurement[]> =>
