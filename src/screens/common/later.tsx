@@ -6,6 +6,8 @@ import { Loaded } from '../../components/Loaded';
 type Screens = typeof import('../laterScreens');
 
 const FIRST_SCREEN_SETTLES_MS = 150;
+/** These wait for `LoadLaterScreens`, since running the code at once would hold up the first screen's own paint. */
+const PARTS_OF_FIRST_SCREEN: (keyof Screens)[] = ['Sparkline'];
 
 const useScreens = create<{ data: Screens | undefined; error: Error | null }>(() => ({ data: undefined, error: null }));
 
@@ -23,7 +25,9 @@ function load(): void {
  */
 export function later<Name extends keyof Screens>(name: Name): Screens[Name] {
   return function LaterScreen(props: object): ReactElement {
-    useEffect(load, []);
+    useEffect(() => {
+      if (!PARTS_OF_FIRST_SCREEN.includes(name)) load();
+    }, []);
     return (
       <Loaded from={{ ...useScreens(), refetch: load }} failureTitle="Could not load this screen">
         {screens => createElement(screens[name] as ComponentType<object>, props)}
