@@ -1,34 +1,27 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/themed';
+import { TopLayer } from './TopLayer';
+import type { TopLayerProps } from './topLayerContract';
 
-/** True while the lock covers the app. A modal is drawn above everything, so it must step aside by itself. */
+/** True while the lock covers the app. An overlay is drawn above everything, so it must step aside by itself. */
 export const Covered = createContext(false);
 
-interface Props {
-  label: string;
+interface Props extends TopLayerProps {
   place: 'center' | 'flex-end';
-  onClose: () => void;
-  children: ReactNode;
 }
 
-/** The scrim under dialogs and sheets. iOS shows one at a time, so a sheet gives its messages inline. */
-export function Overlay({ label, place, onClose, children }: Props): ReactElement {
+/** The scrim under dialogs and sheets. What it holds stays between the status bar and the keyboard. */
+export function Overlay({ label, place, onClose, children }: Props): ReactNode {
+  const style = [useStyles().scrim, { justifyContent: place, paddingTop: useSafeAreaInsets().top }];
+  if (use(Covered)) return null;
   return (
-    <Modal
-      aria-label={label}
-      visible={!use(Covered)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[useStyles().scrim, { justifyContent: place }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <TopLayer label={label} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={style}>
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </TopLayer>
   );
 }
 

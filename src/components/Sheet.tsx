@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, ScrollView } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER, RADIUS } from '../theme/scales';
 import { themed } from '../theme/themed';
@@ -26,6 +26,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props): ReactEleme
 
   return (
     <Overlay label={title} place="flex-end" onClose={onClose}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
           <Row>

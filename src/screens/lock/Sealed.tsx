@@ -1,5 +1,6 @@
-import { useLayoutEffect, type ReactElement } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { DropFocus } from '../../components/DropFocus';
 import type { SealedProps } from './sealContract';
 
 export function Sealed({ by, children }: SealedProps): ReactElement {
@@ -14,15 +15,9 @@ export function Sealed({ by, children }: SealedProps): ReactElement {
   );
 }
 
-/** Comes before the layer, so that it takes the focus from the field beneath and never from the PIN's. */
-function DropFocus(): null {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-  return null;
-}
-
 /**
  * On Android a window of its own takes the back button and every key, and rises above an open calendar.
- * iOS would refuse to present one while a sheet is still closing.
+ * iOS would refuse to present one over a picker or a share sheet.
  */
 function Layer({ children }: Pick<SealedProps, 'children'>): ReactElement {
   if (Platform.OS !== 'android') return <View style={StyleSheet.absoluteFill}>{children}</View>;

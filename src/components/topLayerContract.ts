@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export interface TopLayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
