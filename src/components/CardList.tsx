@@ -9,6 +9,7 @@ export function CardList<Item extends { id: string }>(props: FlatListProps<Item>
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       initialNumToRender={8}
       windowSize={5}
       onEndReachedThreshold={1}

@@ -27,6 +27,8 @@ export function Input({ invalid, active, ground = 'field', before, after, style,
       <TextInput
         autoComplete="off"
         autoCorrect={rest.multiline ?? false}
+        // A box that grows with its text must leave scrolling to the form, or iOS lets the caret sink out of sight.
+        scrollEnabled={!rest.multiline}
         placeholderTextColor={palette.quiet}
         cursorColor={palette.accentText}
         aria-invalid={invalid}

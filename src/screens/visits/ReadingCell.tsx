@@ -45,6 +45,9 @@ export function ReadingCell({ cell, method, notation, previous, pad }: Props): R
     <View ref={view} collapsable={false} style={styles.cell}>
       <Field error={error} hint={describeUnderstood(cell.kind, value, notation, unit)}>
         <Input
+          // Android runs focus() before it applies showSoftInputOnFocus, so only a new field raises the keyboard.
+          key={String(typing)}
+          autoFocus={active && typing}
           ref={input}
           aria-label={cellLabel(cell)}
           placeholder={isAcuity ? NOTATION_NAMES[notation] : 'mmHg'}
