@@ -17,7 +17,7 @@ export interface DayBounds {
   today?: Day;
 }
 
-const EARLIEST_YEAR = 1900;
+export const EARLIEST_YEAR = 1900;
 const LATEST_YEAR = 2199;
 const NOT_A_DATE = 'Type the day, month and year, such as 3 Apr 2024';
 
@@ -25,8 +25,10 @@ const NOT_A_DATE = 'Type the day, month and year, such as 3 Apr 2024';
 export function dateOrderOf(locale?: string): DateOrder {
   const options = { year: 'numeric', month: 'numeric', day: 'numeric', calendar: 'gregory' } as const;
   const sample = plainTyping(new Intl.DateTimeFormat(locale, options).format(new Date(2033, 10, 25, 12)));
-  if (sample.indexOf('2033') < sample.indexOf('25')) return 'YMD';
-  return sample.indexOf('11') < sample.indexOf('25') ? 'MDY' : 'DMY';
+  // The year is not looked for, since a phone may still count it in its own era, as Thai ones do.
+  const [first] = sample.match(/\d+/) ?? [];
+  if (!first || first === '25') return 'DMY';
+  return first === '11' ? 'MDY' : 'YMD';
 }
 
 let deviceOrder: DateOrder | undefined;
@@ -54,14 +56,15 @@ export function parseDay(text: string, { today, order }: Calendar): Parsed<Day> 
   const bare = plain
     .replace(/^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '')
     .replace(/(\d)(?:st|nd|rd|th)\b|\bof\b/g, '$1 ');
-  if (/[^a-z\d ,./'’-]/.test(bare)) return refuse(NOT_A_DATE);
-  const [word, ...otherWords] = bare.match(/[a-z]+/g) ?? [];
+  if (/[^\p{L}\d ,./'’-]/u.test(bare)) return refuse(NOT_A_DATE);
+  const [word, ...otherWords] = bare.match(/\p{L}+/gu) ?? [];
   const numbers: string[] = bare.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
 
   if (word) {
-    const month = word.length < 3 ? 0 : MONTHS.findIndex(name => name.toLowerCase().startsWith(word)) + 1;
-    if (!month || otherWords.length || numbers.length !== 2) return refuse(NOT_A_DATE);
+    if (word.length < 3 || otherWords.length || numbers.length !== 2) return refuse(NOT_A_DATE);
+    const month = MONTHS.findIndex(name => name.toLowerCase().startsWith(word)) + 1;
+    if (!month) return refuse('Type the month as a number, or its English name, such as Apr');
     return first.length === 4 ? assemble(first, month, Number(second)) : assemble(second, month, Number(first));
   }
   if (numbers.length !== 3) return refuse(NOT_A_DATE);

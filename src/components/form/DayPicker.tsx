@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { usePalette } from '../../theme/themed';
-import { dayOf, noonOf } from '../../utils/calendar';
+import { dayFrom, dayOf, noonOf } from '../../utils/calendar';
+import { EARLIEST_YEAR } from '../../utils/dateEntry';
 import { Button, RoundButton } from '../Button';
 import { Sheet } from '../Sheet';
 import { CALENDAR_BUTTON, type DayPickerProps } from './dayPickerContract';
@@ -11,7 +12,11 @@ import { CALENDAR_BUTTON, type DayPickerProps } from './dayPickerContract';
 export function DayPicker({ title, day, latest, onPick }: DayPickerProps): ReactElement {
   const { accentText } = usePalette();
   const [shown, setShown] = useState<Date | null>(null);
-  const maximumDate = latest ? noonOf(latest) : undefined;
+  // Given only a latest day, Android moves any day before 1970 to 1 January 1970.
+  const bounds = {
+    minimumDate: noonOf(dayFrom(EARLIEST_YEAR, 1, 1)),
+    maximumDate: latest ? noonOf(latest) : undefined,
+  };
 
   function pick(date: Date): void {
     setShown(null);
@@ -22,7 +27,7 @@ export function DayPicker({ title, day, latest, onPick }: DayPickerProps): React
     Keyboard.dismiss();
     const value = noonOf(day ?? dayOf(new Date()));
     if (Platform.OS !== 'android') return setShown(value);
-    DateTimePickerAndroid.open({ value, maximumDate, onValueChange: (_event, date) => pick(date) });
+    DateTimePickerAndroid.open({ value, ...bounds, onValueChange: (_event, date) => pick(date) });
   }
 
   return (
@@ -33,7 +38,7 @@ export function DayPicker({ title, day, latest, onPick }: DayPickerProps): React
           <DateTimePicker
             display="inline"
             value={shown}
-            maximumDate={maximumDate}
+            {...bounds}
             accentColor={accentText}
             onValueChange={(_event, date) => setShown(date)}
           />

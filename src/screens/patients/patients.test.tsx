@@ -11,6 +11,9 @@ test('onboarding leads to the empty list, where a patient can be added', async (
   expect(screen.getByText('0 / 15')).toBeOnTheScreen();
 
   await press('Add patient');
+  await fill({ 'Date of birth': '1. März 1960' });
+  await press('Save');
+  expect(screen.getByText(/month as a number, or its English name/)).toBeOnTheScreen();
   await fill({ Name: ' Fictional  Person ', 'Date of birth': '1 mar 1960', 'Other diagnosis': 'uveitis' });
   await press('Save');
   expect(screen.getByText('Allergies: Not recorded')).toBeOnTheScreen();

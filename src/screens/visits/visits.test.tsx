@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { aPatient } from '../../../dev/records/builders';
 import { fill, press, renderApp, settle } from '../../../test/renderApp';
+import { saveDraft } from '../../services/records/drafts';
 import { savePatient } from '../../services/records/patients';
 import { listReadings } from '../../services/records/readings';
 
@@ -71,25 +72,35 @@ test('discarding a visit leaves no draft', async () => {
   expect(drafts()).toEqual([]);
 });
 
+test('the list marks someone whose visit was left unsaved', async () => {
+  const draft = db => saveDraft(db, { patientId: patient.id, visitId: null }, {});
+  await renderApp({ seed: db => savePatient(db, patient, false).then(() => draft(db)) });
+  expect(screen.getByText('Unsaved visit')).toBeOnTheScreen();
+});
+
 test('the keyboard stays down until Type is tapped', async () => {
   await openForm();
   expect(screen.getByLabelText('Right eye acuity')).toHaveProp('showSoftInputOnFocus', false);
   await press('Type');
   expect(screen.getByLabelText('Right eye acuity')).toHaveProp('showSoftInputOnFocus', true);
+  expect(screen.getByLabelText('Right eye acuity')).toHaveProp('autoFocus', true);
+  expect(screen.getByLabelText('Left eye acuity')).toHaveProp('autoFocus', false);
   expect(screen.queryByRole('button', { name: '6/12' })).toBeNull();
 });
 
-test("a day picked in the phone's calendar fills the field", async () => {
+test("a day picked in the phone's calendar fills the field, even one before 1970", async () => {
   await openForm();
   await fill({ 'Visit date': '1 Apr 2024' });
   fireEvent.press(screen.getAllByRole('button', { name: 'Open calendar' })[0]);
-  const lateEvening = new Date(2024, 3, 3, 23, 30);
+  const lateEvening = new Date(1965, 3, 3, 23, 30);
   if (Platform.OS === 'android') {
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
+    // Without an earliest day, Android's calendar stops at 1970.
+    const { minimumDate = 0, onValueChange } = DateTimePickerAndroid.open.mock.lastCall[0];
+    act(() => onValueChange({}, new Date(Math.max(minimumDate, lateEvening))));
     await settle();
   } else {
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, lateEvening);
     await press('Use this date');
   }
-  expect(valueOf('Visit date')).toBe('3 Apr 2024');
+  expect(valueOf('Visit date')).toBe('3 Apr 1965');
 });
