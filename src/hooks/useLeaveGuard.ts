@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { askBeforeUnload } from '../services/device/unload';
 import { ask } from '../stores/prompts';
 
 /**
@@ -9,6 +10,7 @@ import { ask } from '../stores/prompts';
 export function useLeaveGuard(unsaved: boolean, onDiscard?: () => Promise<unknown>): () => void {
   const navigation = useNavigation();
   const lifted = useRef(false);
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (!lifted.current) {
