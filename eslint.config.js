@@ -16,6 +16,35 @@ const zones = [
   { target: './src', from: './dev', message: 'Only the root may reach dev/, behind __DEV__.' },
 ];
 
+// Browsers or Node have these, so neither the types nor a test would notice one missing from a phone.
+const message = 'Hermes and Expo cannot be relied on to have it.';
+const GLOBALS_PHONES_LACK = [
+  'crypto',
+  'document',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'location',
+  'navigator',
+  'window',
+  'Buffer',
+  'WebAssembly',
+  'Worker',
+  'Iterator',
+  'CompressionStream',
+  'DecompressionStream',
+];
+const METHODS_PHONES_LACK = ['toSorted', 'toBase64', 'toHex', 'throwIfAborted'];
+const STATICS_PHONES_LACK = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'dist-*/', '.expo/', 'test-results/', 'playwright-report/', 'ios/', 'android/'] },
   expo,
@@ -37,5 +66,19 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     // Logs must hold no patient data, so the app writes none.
     rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-console': 'error' },
+  },
+  {
+    files: ['src/**', 'App.tsx'],
+    ignores: ['**/*.test.*', '**/*.web.*', 'src/services/device/download.ts'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_PHONES_LACK.map(name => ({ name, message }))],
+      'no-restricted-properties': [
+        'error',
+        ...METHODS_PHONES_LACK.map(property => ({ property, message })),
+        ...Object.entries(STATICS_PHONES_LACK).flatMap(([object, properties]) =>
+          properties.map(property => ({ object, property, message })),
+        ),
+      ],
+    },
   },
 ]);
