@@ -7,6 +7,7 @@ import { openNodeSqlite } from '../dev/sqlite/nodeSqlite';
 import { connect } from '../src/services/records/database';
 import { usePrompts } from '../src/stores/prompts';
 import { useSettings } from '../src/stores/settings';
+import { phoneFaults } from './phoneRules';
 
 configure({ asyncUtilTimeout: 15_000 });
 // Lets `settle` see the end of every read.
@@ -15,6 +16,7 @@ notifyManager.setScheduler(queueMicrotask);
 /** Waits for the reads and writes that an action started, and for those that their results start. */
 export async function settle() {
   for (let round = 0; round < 3; round++) await act(() => new Promise(resolve => setTimeout(resolve, 20)));
+  expect(phoneFaults(screen.toJSON())).toEqual([]);
 }
 
 /** The whole app on real SQLite, past onboarding. `seed` fills the database first. */
@@ -39,5 +41,13 @@ export async function press(name, role = 'button') {
 
 export async function fill(fields) {
   for (const [label, value] of Object.entries(fields)) fireEvent.changeText(screen.getByLabelText(label), value);
+  await settle();
+}
+
+/** Tells each part of this type its width, as a phone would once it is drawn. */
+export async function layOut(type) {
+  for (const part of screen.UNSAFE_queryAllByType(type)) {
+    fireEvent(part.children[0], 'layout', { nativeEvent: { layout: { width: 328 } } });
+  }
   await settle();
 }

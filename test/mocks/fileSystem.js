@@ -1,4 +1,4 @@
-// expo-file-system in memory. Like the real one, it throws for a missing file or folder.
+// expo-file-system in memory. Like the real one, it throws for a missing file or folder, and moves nothing onto a file.
 const FOLDER = Symbol('folder');
 const ROOTS = ['file:///documents', 'file:///cache'];
 /** Bytes, or FOLDER, by URI. */
@@ -32,6 +32,8 @@ class File extends Entry {
   }
   write(content, { encoding } = {}) {
     mustExist(parentOf(this.uri));
+    if (typeof content !== 'string' && !ArrayBuffer.isView(content))
+      throw new TypeError('Neither text nor a typed array');
     disk.set(this.uri, Uint8Array.from(Buffer.from(content, encoding)));
   }
   async bytes() {
@@ -40,6 +42,7 @@ class File extends Entry {
   }
   async move(destination) {
     const bytes = await this.bytes();
+    if (destination.exists) throw new Error(`${destination.uri} already exists`);
     destination.write(bytes);
     this.delete();
     this.uri = destination.uri;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { aPatient, aProcedure } from '../../../dev/records/builders';
 import { fill, press, renderApp } from '../../../test/renderApp';
+import { saveGlaucomaPatient } from '../../../test/reportSamples';
 import { savePatient } from '../../services/records/patients';
 import { putRecords } from '../../services/records/store';
 
@@ -48,4 +49,13 @@ test('the printed audit names people only when asked', async () => {
   await press(/Include names/, 'checkbox');
   await press('Print');
   expect(printAsync.mock.lastCall[0].html).toContain('Ada Example');
+});
+
+test('a linked case shows its eye’s readings before and after', async () => {
+  await renderApp({ seed: saveGlaucomaPatient });
+  await press('Audit', 'tab');
+  await press('All time', 'radio');
+  expect(screen.getByRole('button', { name: /Corneal oedema/ })).toHaveTextContent(
+    /Pre-op:6\/24.*24 mmHg.*Post-op:6\/7.5.*18 mmHg/,
+  );
 });

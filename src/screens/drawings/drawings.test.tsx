@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Svg } from 'react-native-svg';
 import { aPatient } from '../../../dev/records/builders';
-import { press, renderApp, settle } from '../../../test/renderApp';
+import { fill, press, renderApp, settle } from '../../../test/renderApp';
 import { previews } from '../../services/device/previews';
 import { savePatient } from '../../services/records/patients';
 import { listRecords } from '../../services/records/store';
+import { DRAWING_DATE } from '../../utils/drawing/drawingForm';
 import * as strokes from '../../utils/drawing/strokes';
 
 const patient = aPatient();
@@ -63,4 +64,12 @@ test('a new stroke draws none of the finished ones again', async () => {
     counts.push(traced.mock.calls.length);
   }
   expect(counts).toEqual(Array(10).fill(3));
+});
+
+test('the date is changed in a sheet', async () => {
+  await openEditor();
+  await press(/^Date and visit/);
+  await fill({ [DRAWING_DATE]: '3 apr 2024' });
+  await press('Done');
+  expect(screen.getByLabelText('Date and visit: 3 Apr 2024')).toBeOnTheScreen();
 });

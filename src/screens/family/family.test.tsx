@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { anAcuity, aPatient, aVisit } from '../../../dev/records/builders';
 import { loadSampleFamily } from '../../../dev/records/sampleFamily';
-import { fill, press, renderApp } from '../../../test/renderApp';
+import { fill, layOut, press, renderApp } from '../../../test/renderApp';
+import { Measured } from '../../components/charts/Measured';
 import { savePatient } from '../../services/records/patients';
 import { saveVisit } from '../../services/records/visits';
 import { dayOf } from '../../utils/calendar';
@@ -35,6 +36,12 @@ test('the empty home invites adding yourself', async () => {
   await renderApp({ settings });
   await press('Add yourself');
   expect(screen.getByRole('radio', { name: 'Me' })).toBeChecked();
+});
+
+test("a member's card has a graph", async () => {
+  await openFamily();
+  await layOut(Measured);
+  expect(screen.getByRole('img', { name: 'Graph for Mother' })).toBeOnTheScreen();
 });
 
 test("a member's page gives the change, the treatment and what the numbers mean", async () => {

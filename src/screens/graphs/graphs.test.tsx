@@ -3,7 +3,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Linking } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { anAcuity, aPatient, aPressure, aVisit } from '../../../dev/records/builders';
-import { fill, press, renderApp, settle } from '../../../test/renderApp';
+import { fill, layOut, press, renderApp } from '../../../test/renderApp';
 import { Measured } from '../../components/charts/Measured';
 import { Offstage } from '../../components/charts/Offstage';
 import { savePatient } from '../../services/records/patients';
@@ -15,13 +15,6 @@ const patient = aPatient({ mrn: 'A-1042', relation: 'Mother' });
 const visit = (date, measurements, rest = {}) => aVisit({ patientId: patient.id, date, measurements, ...rest });
 const PRESSURES = [visit('2024-04-03', [aPressure('OS', 24)]), visit('2024-10-03', [aPressure('OS', 16)])];
 const PNG = 'file:///cache/graph.png';
-
-async function layOut(type) {
-  for (const part of screen.UNSAFE_queryAllByType(type)) {
-    fireEvent(part.children[0], 'layout', { nativeEvent: { layout: { width: 328 } } });
-  }
-  await settle();
-}
 
 async function openGraphs(visits) {
   jest.clearAllMocks();

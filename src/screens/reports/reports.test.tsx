@@ -3,8 +3,9 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { Directory, disk, File, listFiles, Paths } from '../../../test/mocks/fileSystem';
-import { press, renderApp } from '../../../test/renderApp';
+import { layOut, press, renderApp } from '../../../test/renderApp';
 import { saveOneVisit } from '../../../test/reportSamples';
+import { Measured } from '../../components/charts/Measured';
 import { ReportView } from '../../components/reports/ReportView';
 
 async function openPatient() {
@@ -27,6 +28,8 @@ test('sharing a visit report hands the share sheet a PDF with the header and the
   await openPatient();
   await press(/^Report/);
   expect(screen.getByRole('heading', { name: 'Report preview' })).toBeOnTheScreen();
+  await layOut(Measured);
+  expect(screen.getByRole('img', { name: /IOP/ })).toBeOnTheScreen();
   await press('Share');
 
   const pdf = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
