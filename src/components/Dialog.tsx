@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A tap beside it does nothing, or a double tap on the button that opened it would answer it unread. */
+/** A tap beside it does nothing, since a stray one would answer it unread. */
 export function Dialog({ title, message, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   return (

@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../theme/themed';
+import { TapShield } from './TapShield';
 import { TopLayer } from './TopLayer';
 import type { TopLayerProps } from './topLayerContract';
 
@@ -20,6 +21,7 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
     <TopLayer label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={style}>
         {children}
+        <TapShield />
       </KeyboardAvoidingView>
     </TopLayer>
   );

@@ -20,7 +20,12 @@ export function PromptHost(): ReactElement {
     <>
       {toast && <Toast message={toast.message} />}
       {question && (
-        <Dialog title={question.title} message={question.message} onClose={() => question.answer(false)}>
+        <Dialog
+          key={question.message}
+          title={question.title}
+          message={question.message}
+          onClose={() => question.answer(false)}
+        >
           <Button
             compact
             kind={question.yes ? 'secondary' : 'primary'}
