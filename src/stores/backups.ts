@@ -19,5 +19,7 @@ export function rememberBackup(
 export function rememberRestore(placeId: string, archive: Omit<Archive, 'bytes'>, check: PassphraseCheck): void {
   const { lastBackupAt, passphraseCheck } = useSettings.getState();
   const isOld = archive.createdAt < (lastBackupAt ?? '');
+  // The records that other places were backed up from have just been replaced, so those backups are guarded again.
+  changeSettings({ ownBackups: {} });
   rememberBackup(placeId, archive, isOld && passphraseCheck ? passphraseCheck : check);
 }
