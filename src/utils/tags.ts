@@ -8,7 +8,16 @@ export interface Tags {
 
 export const tagsOf = (chosen: string[]): Tags => ({ chosen, typed: '' });
 
-export function listOfTags({ chosen, typed }: Tags, options: readonly string[]): string[] {
-  const extra = spelledAsIn(options, typed);
-  return extra && !chosen.some(tag => sameText(tag, extra)) ? [...chosen, extra] : chosen;
+/** Each listed term starts an entry: "Glaucoma, left eye, cataract" is "Glaucoma, left eye" and "Cataract". */
+function entriesOf(typed: string, options: readonly string[]): string[] {
+  const entries = [''];
+  const spelled = (text: string): string => spelledAsIn(options, text.replace(/^[,;]|[,;\s]+$/g, ''));
+  for (const part of typed.split(/(?=[,;\n])/))
+    entries.push(options.includes(spelled(part)) ? part : entries.pop() + part);
+  return entries.map(spelled).filter(Boolean);
 }
+
+export const listOfTags = ({ chosen, typed }: Tags, options: readonly string[]): string[] => [
+  ...chosen,
+  ...new Set(entriesOf(typed, options).filter(extra => !chosen.some(tag => sameText(tag, extra)))),
+];
