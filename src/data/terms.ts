@@ -17,6 +17,16 @@ export const DIAGNOSES = [
   'Strabismus',
 ];
 
+/** What Search also finds them by, in lower case. */
+export const DIAGNOSIS_SHORTHAND: Record<string, string[]> = {
+  'Age-related macular degeneration': ['amd', 'armd'],
+  'Ocular hypertension': ['oht'],
+  'Diabetic macular oedema': ['dmo', 'dme', 'diabetic macular edema'],
+  'Retinal vein occlusion': ['rvo'],
+  Amblyopia: ['lazy eye'],
+  Strabismus: ['squint'],
+};
+
 export const RISK_FACTORS = [
   'Diabetes',
   'High blood pressure',
@@ -109,3 +119,14 @@ export const COMPLICATIONS = [
   'Retained lens matter',
   'Retinal detachment',
 ];
+
+/** How surgeons also write them, in lower case. */
+export const COMPLICATION_SHORTHAND: Record<string, RegExp> = {
+  'Posterior capsule rupture': /^(pcr|(pc|posterior capsul(e|ar)) (rupture|tear|rent))$/,
+  'Anterior capsule tear': /^anterior capsular tear$/,
+  'Zonular dialysis': /^zonul(e|ar) (dialysis|dehiscence)$/,
+  'Cystoid macular oedema': /^(cmo|cme|cystoid macular edema)$/,
+  'Corneal oedema': /^corneal edema$/,
+  'Choroidal haemorrhage': /^(supra)?choroidal ha?emorrhage$/,
+  Hyphaema: /^hyphema$/,
+};

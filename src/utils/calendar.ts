@@ -48,7 +48,7 @@ export const shiftDay = (day: Day, span: Span): Day => dayOf(add(noonOf(day), sp
 export const isWithin = (day: Day, { from, to }: DayRange): boolean => day >= from && day <= to;
 
 export function isDay(text: string): boolean {
-  const instant = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
+  const instant = /^\d{4}-(?:0[1-9]|1[0-2])-\d\d$/.test(text) ? Date.parse(text) : NaN;
   return !Number.isNaN(instant) && new Date(instant).getUTCDate() === Number(text.slice(8));
 }
 
@@ -70,10 +70,10 @@ export function formatAge(dob: Day, today: Day): string {
 }
 
 /** The time between two days, in the unit that clinics use for it: "5 days", "6 weeks", "8 months", "3 years". */
-export function formatGap(from: Day, to: Day): string {
+export function formatGap(from: Day, to: Day, mostWeeks = 16): string {
   const days = daysBetween(from, to);
   if (days < 14) return counted(days, 'day');
-  return days <= 16 * 7 ? counted(Math.floor(days / 7), 'week') : formatAge(from, to);
+  return days <= mostWeeks * 7 ? counted(Math.round(days / 7), 'week') : formatAge(from, to);
 }
 
 /** "today", "6 weeks ago" or "in 3 days". */

@@ -1,6 +1,6 @@
 import { aProcedure } from '../../dev/records/builders';
-import { COMPLICATIONS, INJECTION, PROCEDURE_TYPES } from '../data/terms';
-import { describeInjections, isInjection, placesInCourse, realComplications, summariseInjections } from './procedures';
+import { INJECTION, PROCEDURE_TYPES } from '../data/terms';
+import { describeInjections, isInjection, placesInCourse, summariseInjections } from './procedures';
 
 const injection = (eye, date, drug = '') => aProcedure({ patientId: 'p', type: INJECTION, eye, date, drug });
 
@@ -28,34 +28,11 @@ test('injections are summed up in each eye, in whatever order they were entered'
   expect([...placesInCourse(all).values()]).toEqual(['Injection 1', 'Injection 2 · 6 weeks after the one before']);
 });
 
-test('ways of saying "none" are not complications', () => {
-  const none = [
-    'None',
-    'nil',
-    ' NIL. ',
-    'N/A',
-    'n.a.',
-    '-',
-    '—',
-    '',
-    '0',
-    'No complications',
-    'none noted',
-    'Uneventful',
-  ];
-  const more = ['nil intra-op', 'No intraoperative complications', 'Not applicable', 'None so far', 'nil of note'];
-  expect(realComplications([...none, ...more])).toEqual([]);
-});
-
-test('anything else is kept', () => {
-  const real = [
-    ...COMPLICATIONS,
-    'No red reflex',
-    'PCR, no vitreous loss',
-    'Complication',
-    'Not routine',
-    'Отёк',
-    '出血',
-  ];
-  expect(realComplications(['None', ...real])).toEqual(real);
+test.each([
+  ['2024-01-28', '4 weeks'],
+  ['2024-05-20', '20 weeks'],
+  ['2024-09-01', '8 months'],
+])('an injection on %s is %s after one on 1 January', (date, gap) => {
+  const [, place] = placesInCourse([injection('OD', '2024-01-01'), injection('OD', date)]).values();
+  expect(place).toBe(`Injection 2 · ${gap} after the one before`);
 });

@@ -3,8 +3,10 @@ import { EYE_NAMES } from '../data/labels';
 import { EYES, type Day, type Eye, type PerEye, type Procedure } from '../types/records';
 import { formatDay, formatFromToday, formatGap } from './calendar';
 import { perEye } from './readings';
-import { counted, dotted, fold, sameText } from './text';
+import { counted, dotted, sameText } from './text';
 
+/** Intervals between injections are prescribed in weeks. */
+const LONGEST_INTERVAL_WEEKS = 26;
 const DRUG_NAMES = INTRAVITREAL_DRUGS.flatMap(drug => [drug.generic, ...drug.brands]).join('|');
 // Anchored, because neither "Sub-Tenon's injection" nor "Vitrectomy with intravitreal gas" is part of a course.
 const INJECTION_WORDS = new RegExp(
@@ -61,23 +63,8 @@ export const placesInCourse = (procedures: readonly Procedure[]): Map<string, st
     EYES.flatMap(eye =>
       courseOf(procedures, eye).map(({ id, date }, index, course): [string, string] => {
         const before = course[index - 1];
-        return [id, dotted(`Injection ${index + 1}`, before && `${formatGap(before.date, date)} after the one before`)];
+        const gap = before && formatGap(before.date, date, LONGEST_INTERVAL_WEEKS);
+        return [id, dotted(`Injection ${index + 1}`, gap && `${gap} after the one before`)];
       }),
     ),
   );
-
-const DENIALS = /^(?:no|none|nil|nill|nothing|without|zero|0|na|nad|uneventful|uncomplicated|routine)$/;
-const FILLERS =
-  /^(?:complications?|comps?|issues?|problems?|adverse|events?|(?:intra|post|peri)?(?:op|operative(?:ly)?)?|known|noted?|recorded|reported|seen|observed|significant|surgery|procedure|case|of|to|report|date|so|far|yet|at|all)$/;
-
-function saysNone(entry: string): boolean {
-  const words = fold(entry)
-    .replace(/\bn ?[/.] ?a\b|\bnot (?:applicable|recorded|known)/, 'na')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter(Boolean);
-  const rest = words.filter(word => !DENIALS.test(word));
-  return !words.length || (rest.length < words.length && rest.every(word => FILLERS.test(word)));
-}
-
-/** Drops "None", "nil", "N/A" and their kind. "No red reflex" names a finding, so it stays. */
-export const realComplications = (list: readonly string[]): string[] => list.filter(entry => !saysNone(entry));

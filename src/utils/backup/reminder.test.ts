@@ -1,6 +1,6 @@
 import { backupReminder } from './reminder';
 
-const now = new Date('2024-04-20T12:00:00Z');
+const now = new Date(2024, 3, 20, 12);
 const daysAgo = days => (days === null ? null : new Date(now - days * 86_400_000).toISOString());
 
 test.each([

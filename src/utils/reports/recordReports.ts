@@ -2,7 +2,8 @@ import { EYE_NAMES, NOTE_CATEGORY_NAMES, SURGEON_ROLE_NAMES } from '../../data/l
 import type { Annotation, Drawing, FullVisit, Procedure } from '../../types/records';
 import { formatDay } from '../calendar';
 import { CHART_TITLES } from '../charts/chart';
-import { procedureTitle, realComplications } from '../procedures';
+import { procedureTitle } from '../procedures';
+import { realComplications } from '../treatment/complications';
 import { dotted } from '../text';
 import { describeDistance, describeEyeAt, visitTitle } from '../treatment/visitChoice';
 import { visitFacts } from '../visitText';

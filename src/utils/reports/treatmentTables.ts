@@ -3,7 +3,8 @@ import { EYES, type Day, type Medication, type Procedure } from '../../types/rec
 import { formatDay, formatRange } from '../calendar';
 import { groupBy } from '../collections';
 import { describePeriod, siteOf, splitMedications } from '../medications';
-import { describeInjections, isInjection, procedureTitle, realComplications, summariseInjections } from '../procedures';
+import { describeInjections, isInjection, procedureTitle, summariseInjections } from '../procedures';
+import { realComplications } from '../treatment/complications';
 import { dotted, fold } from '../text';
 import type { ReportBlock, ReportCell } from './model';
 import { NONE_RECORDED } from './patientReport';

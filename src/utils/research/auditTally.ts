@@ -1,10 +1,9 @@
 import { SURGEON_ROLE_NAMES } from '../../data/labels';
-import { COMPLICATIONS } from '../../data/terms';
 import type { AuditSummary, MeanChange, Tally } from '../../types/audit';
 import type { Procedure } from '../../types/records';
 import { groupBy } from '../collections';
-import { realComplications } from '../procedures';
-import { fold, spelledAsIn } from '../text';
+import { complicationNames, realComplications } from '../treatment/complications';
+import { fold } from '../text';
 
 type CaseCount = 'count' | 'unlinked' | 'acuities' | 'lowVision' | 'mixed' | 'pressures';
 type Sum = CaseCount | 'acuityChange' | 'pressureChange';
@@ -22,8 +21,8 @@ const merged = (entries: Tally[]): Tally[] =>
 
 /** A case counts once for each complication, however often it lists it. */
 function complicationsOf({ complications, count }: CaseGroup): Tally[] {
-  const names = new Map(realComplications(complications).map(name => [fold(name), name]));
-  return [...names.values()].map(name => ({ name: spelledAsIn(COMPLICATIONS, name), count }));
+  const named = realComplications(complications).flatMap(complicationNames);
+  return [...new Map(named.map(name => [fold(name), name])).values()].map(name => ({ name, count }));
 }
 
 export function tallyCases(groups: CaseGroup[]): AuditSummary {

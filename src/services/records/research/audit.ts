@@ -1,6 +1,6 @@
 import type { AuditCase, AuditFilter, AuditSummary, CaseReadings, RecordedType } from '../../../types/audit';
 import { LOW_VISION_GRADES } from '../../../types/records';
-import { realComplications } from '../../../utils/procedures';
+import { realComplications } from '../../../utils/treatment/complications';
 import { tallyCases, type CaseGroup } from '../../../utils/research/auditTally';
 import { fold } from '../../../utils/text';
 import type { Db } from '../connection';

@@ -3,7 +3,7 @@ import { dayOf } from '../../../utils/calendar';
 import { groupBy } from '../../../utils/collections';
 import { checkDay } from '../../../utils/dateEntry';
 import { Refusal, valueOf } from '../../../utils/parsed';
-import { realComplications } from '../../../utils/procedures';
+import { realComplications } from '../../../utils/treatment/complications';
 import { linkProblems, postOpOffers, type PostOpOffer } from '../../../utils/treatment/opLinks';
 import type { Db } from '../connection';
 import { getRecord, listRecords, putRecords } from '../store';
