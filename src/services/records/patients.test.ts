@@ -45,9 +45,11 @@ test.each([
   ['_', []],
   ['mother', ['José Müller']],
   ['ab-12', ['José Müller']],
+  ['ab123', ['José Müller']],
   ['glauc', ['José Müller']],
+  ['mum OHT', ['José Müller']],
 ])('searching for %s finds %j', async (search, names) => {
-  await add({ name: 'José Müller', relation: 'Mother', mrn: 'AB-123', diagnoses: ['Glaucoma'] });
+  await add({ name: 'José Müller', relation: 'Mother', mrn: 'AB-123', diagnoses: ['Glaucoma', 'Ocular hypertension'] });
   for (const name of ['ИВАНОВА Алёна', 'Οδυσσέας', 'Łukasz O’Neil', '100% Fictional']) await add({ name });
   expect(await found(search)).toEqual(names);
 });

@@ -1,4 +1,5 @@
 import type { RecordKind, Records } from '../../types/records';
+import { drugTerms, personTerms } from '../../utils/searchTerms';
 import { fold } from '../../utils/text';
 
 /** SQLite holds flags as 0 or 1, and lists as JSON. */
@@ -20,10 +21,7 @@ interface Layout<K extends RecordKind> {
 }
 
 /** Folded entries, each between line breaks, so that SQL can match a whole entry or a part of one. */
-export const listKey = (entries: readonly string[]): string => `\n${entries.map(fold).join('\n')}\n`;
-
-/** "Latanoprost (Xalatan)" answers to its generic name, to its brand, and to both together. */
-const drugKey = (name: string): string => listKey(name.match(/^([^(]+)\(([^)]+)\)\s*$/) ?? [name]);
+export const listKey = (entries: readonly string[]): string => `\n${[...new Set(entries.map(fold))].join('\n')}\n`;
 
 const plain = <Name extends string>(...names: Name[]): Record<Name, 'plain'> =>
   Object.fromEntries(names.map(name => [name, 'plain'])) as Record<Name, 'plain'>;
@@ -35,11 +33,11 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
       diagnoses: 'list',
       riskFactors: 'list',
     },
-    keys: ({ name, mrn, relation, diagnoses, riskFactors }) => ({
-      nameKey: fold(name),
-      searchKey: listKey([name, mrn ?? '', relation ?? '', ...diagnoses]),
-      diagnosesKey: listKey(diagnoses),
-      riskFactorsKey: listKey(riskFactors),
+    keys: patient => ({
+      nameKey: fold(patient.name),
+      searchKey: listKey(personTerms(patient)),
+      diagnosesKey: listKey(patient.diagnoses),
+      riskFactorsKey: listKey(patient.riskFactors),
     }),
   },
   visit: {
@@ -60,7 +58,7 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
   target: { fields: plain('id', 'patientId', 'eye', 'date', 'value') },
   medication: {
     fields: plain('id', 'patientId', 'name', 'rxcui', 'route', 'eye', 'dose', 'frequency', 'start', 'stop', 'notes'),
-    keys: ({ name }) => ({ drugKey: drugKey(name) }),
+    keys: ({ name }) => ({ drugKey: listKey(drugTerms(name)) }),
   },
   procedure: {
     fields: {
@@ -68,7 +66,7 @@ const LAYOUTS: { [K in RecordKind]: Layout<K> } = {
       ...plain('preVisitId', 'postVisitId'),
       complications: 'list',
     },
-    keys: ({ type, drug }) => ({ typeKey: fold(type), drugKey: drugKey(drug) }),
+    keys: ({ type, drug }) => ({ typeKey: fold(type), drugKey: listKey(drugTerms(drug, type)) }),
   },
   drawing: {
     fields: { ...plain('id', 'patientId', 'visitId', 'template', 'eye', 'previewPath', 'date'), strokes: 'list' },

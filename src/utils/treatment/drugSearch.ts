@@ -1,6 +1,7 @@
 import { DRUGS, type Drug } from '../../data/drugs';
 import type { Medication, Route } from '../../types/records';
 import { fold } from '../text';
+import { brandedName, drugsNamedIn } from './drugNames';
 
 export interface DrugSuggestion {
   name: string;
@@ -10,9 +11,6 @@ export interface DrugSuggestion {
 const MAX_SUGGESTIONS = 7;
 
 const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** "Latanoprost (Xalatan)": the name on the bottle, after the one that every doctor knows. */
-export const brandedName = (generic: string, brand?: string): string => (brand ? `${generic} (${brand})` : generic);
 
 /** The drugs in which each typed word starts a word of the generic name or of a brand. */
 export function suggestDrugs(text: string): DrugSuggestion[] {
@@ -30,13 +28,8 @@ export function suggestDrugs(text: string): DrugSuggestion[] {
 }
 
 /** One spelling for "xalatan", "Latanoprost" and "Latanoprost (Xalatan)". */
-function genericKey(name: string): string {
-  const key = fold(name);
-  const drug = DRUGS.find(({ generic, brands }) =>
-    brands.some(brand => key === fold(brand) || key === fold(brandedName(generic, brand))),
-  );
-  return drug ? fold(drug.generic) : key;
-}
+const genericKey = (name: string): string =>
+  [...new Set(drugsNamedIn(name).map(drug => drug.generic))].join() || fold(name);
 
 /** The same drug in the same eye on the same days. Every clinic letter lists it again, so it is easily entered twice. */
 export function findOverlap(medication: Medication, others: readonly Medication[]): Medication | undefined {

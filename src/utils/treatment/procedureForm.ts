@@ -9,7 +9,7 @@ import { Refusal, valueOf } from '../parsed';
 import { isInjection } from '../procedures';
 import { listOfTags, tagsOf, type Tags } from '../tags';
 import { spelledAsIn } from '../text';
-import { brandedName } from './drugSearch';
+import { brandedName } from './drugNames';
 import { linkProblems, suggestLinks, type OpLink, type OpLinks } from './opLinks';
 
 /** The value of a link that the user has not chosen, which follows the date and eye. */

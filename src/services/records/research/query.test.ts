@@ -137,6 +137,14 @@ test('a drug is found by its generic name or its brand, prescribed or injected',
   expect(await all(['medication', 'eq', 'eylea'])).toEqual(['Injected']);
 });
 
+test('a drug that was typed by its brand alone, or into the procedure type, is found by its generic name', async () => {
+  await add('Brand', { medications: [{ name: 'xalatan 0.005%' }] });
+  await add('In the type', { procedures: [{ type: 'Eylea injection' }] });
+  expect(await all(['medication', 'eq', 'Latanoprost'])).toEqual(['Brand']);
+  expect(await all(['medication', 'eq', 'Aflibercept (Eylea)'])).toEqual(['In the type']);
+  expect(await all(['medication', 'ne', 'aflibercept'])).toEqual(['Brand']);
+});
+
 test('text ignores case and accents, and is never a pattern or SQL', async () => {
   await add('Accent', { diagnoses: ['Sjögren’s', 'ГЛАУКОМА'], riskFactors: ["50% o'brien_x"] });
   await add('Plain', { riskFactors: ['Smoking'] });
