@@ -5,7 +5,7 @@ import type { FullVisit, VisitInput } from '../types/records';
 import type { AcuityUnit } from '../types/settings';
 import { formatDay } from '../utils/calendar';
 import { describeProcedure } from '../utils/procedures';
-import type { PostOpOffer } from '../utils/treatment/opLinks';
+import { figuresAt, type PostOpOffer } from '../utils/treatment/opLinks';
 import { describeEyeAt } from '../utils/treatment/visitChoice';
 import { useAcuityUnit } from './usePreferences';
 import { useWrite } from './useRecords';
@@ -13,10 +13,13 @@ import { useWrite } from './useRecords';
 function questionFor({ procedure, visit, replaces }: PostOpOffer, unit: AcuityUnit): Question {
   const valuesAt = (at: FullVisit): string => `${formatDay(at.date)} (${describeEyeAt(at, procedure.eye, unit)})`;
   const offer = `${describeProcedure(procedure)}.\n\nIts outcome would be taken from ${valuesAt(visit)}`;
+  const kept = figuresAt(visit, procedure.eye);
+  const lost = replaces ? figuresAt(replaces, procedure.eye).filter(figure => !kept.includes(figure)) : [];
+  const warning = lost.length ? ` The audit would then have no change in ${lost.join(' or ')} for it.` : '';
   return replaces
     ? {
         title: 'Replace the post-op link?',
-        message: `${offer}, in place of ${valuesAt(replaces)}.`,
+        message: `${offer}, in place of ${valuesAt(replaces)}.${warning}`,
         yes: 'Replace',
         no: 'Keep',
       }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anAcuity, aProcedure, aVisit } from '../../../dev/records/builders';
+import { anAcuity, aPressure, aProcedure, aVisit } from '../../../dev/records/builders';
 import { INJECTION } from '../../data/terms';
 import { daysBetween, shiftDay } from '../calendar';
 import { linkProblems, postOpOffers, suggestLinks } from './opLinks';
@@ -28,6 +28,17 @@ test.each([
   ['a visit with readings before one without', [visit(-30), visit(-2, 'other', [])], ['review -30', null]],
 ])('suggested links: %s', (_name, visits, [preVisitId, postVisitId]) => {
   expect(suggestLinks(phaco, visits, [])).toEqual({ preVisitId, postVisitId });
+});
+
+test('cataract surgery is linked to visits with an acuity, and glaucoma surgery to visits with a pressure', () => {
+  const pressureOnly = (...when) => ({ ...visit(...when), measurements: [aPressure('OD', 18)] });
+  const visits = [visit(-20), pressureOnly(-2), visit(28, 'postop'), pressureOnly(40, 'postop'), visit(50)];
+  expect(suggestLinks(phaco, visits, [])).toEqual({ preVisitId: 'review -20', postVisitId: 'postop 28' });
+  expect(suggestLinks(operation(0, { type: 'Trabeculectomy' }), visits, [])).toEqual({
+    preVisitId: 'review -2',
+    postVisitId: 'postop 40',
+  });
+  expect(suggestLinks(phaco, [visit(-20), pressureOnly(0)], []).preVisitId).toBe('review 0');
 });
 
 test('suggestions do not reach past other surgery on the eye', () => {

@@ -1,6 +1,7 @@
 import type { Day, Eye, FullVisit, Procedure, Visit } from '../../types/records';
 import { daysBetween, formatDay, shiftDay } from '../calendar';
 import { isInjection } from '../procedures';
+import { bestAcuity, meanPressure } from '../readings';
 import { nearestFirst } from './visitChoice';
 
 export type OpLink = 'preVisitId' | 'postVisitId';
@@ -12,6 +13,7 @@ const NEAR_DAYS = 183;
 /** A visit that is not marked as post-op says less about the outcome, so it must be nearer. */
 const NEAR_REVIEW_DAYS = 92;
 const USUAL_OUTCOME_DAYS = 28;
+const LOWERS_PRESSURE = /trab|\bslt\b|shunt|\btube\b|migs|stent|iridotomy|cyclo|glaucoma/i;
 
 export const isOnSide = (link: OpLink, visit: Pick<Visit, 'date'>, date: Day): boolean =>
   link === 'preVisitId' ? visit.date <= date : visit.date >= date;
@@ -36,6 +38,15 @@ export function linkProblems(
 }
 
 const measures = (visit: FullVisit, eye: Eye): boolean => visit.measurements.some(reading => reading.eye === eye);
+
+/** Which of an audit's two figures a visit can give for an eye. */
+export const figuresAt = ({ measurements }: FullVisit, eye: Eye): ('acuity' | 'IOP')[] => [
+  ...(bestAcuity(measurements, eye) ? ['acuity' as const] : []),
+  ...(meanPressure(measurements, eye) === null ? [] : ['IOP' as const]),
+];
+
+const showsResult = (visit: FullVisit, { eye, type }: Operation): boolean =>
+  figuresAt(visit, eye).includes(LOWERS_PRESSURE.test(type) ? 'IOP' : 'acuity');
 
 /** On the day itself, only its type tells whether a visit came after. */
 const follows = (visit: Visit, { date }: Operation): boolean =>
@@ -62,7 +73,8 @@ function fits(visit: FullVisit, operation: Operation, others: readonly Operation
 
 /**
  * Pre-op is the last visit before. Post-op is the last post-op visit, or failing that the visit nearest four weeks on,
- * so that day-one vision does not stand as the outcome. `visits` are the patient's, oldest first.
+ * so that day-one vision does not stand as the outcome. Visits that measured what the operation is for come first.
+ * `visits` are the patient's, oldest first.
  */
 export function suggestLinks(
   operation: Operation,
@@ -73,7 +85,10 @@ export function suggestLinks(
   function candidates(isAfter: boolean): FullVisit[] {
     const side = fitting.filter(visit => follows(visit, operation) === isAfter);
     const measured = side.filter(visit => measures(visit, operation.eye));
-    return measured.length ? measured : side;
+    const telling = measured.filter(
+      visit => showsResult(visit, operation) || (!isAfter && visit.date === operation.date),
+    );
+    return [telling, measured].find(some => some.length) ?? side;
   }
   const after = candidates(true);
   const post =
