@@ -69,3 +69,19 @@ test('linked visits give the changes, which fit a small phone with large text', 
   await expect(button(page, 'Print')).toBeVisible();
   await expectNothingClipped(page);
 });
+
+test('an audit left open overnight takes in the next day’s cases', async ({ page }) => {
+  await page.clock.setSystemTime('2024-03-31T12:00');
+  await startFresh(page);
+  await tab(page, 'Audit').click();
+  await expect(text(page, 'No procedures yet')).toBeVisible();
+  await tab(page, 'Patients').click();
+
+  await page.clock.setSystemTime('2024-04-02T12:00');
+  await addPatient(page, 'Ada Example');
+  await addProcedure(page, '2 Apr 2024', PHACO);
+  await back(page);
+  await tab(page, 'Audit').click();
+  await expect(figure(page, 'Procedures: 1')).toBeVisible();
+  await expect(radio(page, 'Last 12 months')).toBeChecked();
+});

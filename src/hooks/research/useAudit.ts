@@ -1,12 +1,12 @@
 import { useFormik, type FormikContextType } from 'formik';
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { listAuditCases, listProcedureTypes, summariseAudit } from '../../services/records/research/audit';
 import type { AuditCase, AuditFilter, AuditSummary, RecordedType } from '../../types/audit';
 import type { Loadable, Paged } from '../../types/loadable';
 import { deviceCalendar } from '../../utils/dateEntry';
 import { rangeSchema, rangeValues } from '../../utils/rangeForm';
 import type { Report } from '../../utils/reports/model';
-import { filterOf, lastTwelveMonths, type AuditValues } from '../../utils/research/auditForm';
+import { carriedForward, filterOf, lastTwelveMonths, type AuditValues } from '../../utils/research/auditForm';
 import { auditReport, MAX_PRINTED_CASES } from '../../utils/research/auditReport';
 import { useAcuityUnit } from '../usePreferences';
 import { usePagedRead, useRead } from '../useRecords';
@@ -16,13 +16,24 @@ export const useProcedureTypes = (): Loadable<RecordedType[]> => useRead(['proce
 
 /** The audit follows the form as it is typed, so there is nothing to submit. */
 export function useAuditForm(): { formik: FormikContextType<AuditValues>; filter: AuditFilter | null } {
-  const [initialValues] = useState({ ...rangeValues(lastTwelveMonths(useToday())), type: '' });
+  const today = useToday();
+  const [initialValues] = useState({ ...rangeValues(lastTwelveMonths(today)), type: '' });
   const formik = useFormik({
     initialValues,
     validationSchema: () => rangeSchema(deviceCalendar()),
     onSubmit: () => undefined,
   });
-  return { formik, filter: filterOf(formik.values, deviceCalendar()) };
+  const filter = filterOf(formik.values, deviceCalendar());
+
+  // The tab stays mounted for days, and must not leave out the cases since it was first opened.
+  const shownOn = useRef(today);
+  useLayoutEffect(() => {
+    if (filter && shownOn.current !== today) {
+      void formik.setValues({ ...formik.values, ...rangeValues(carriedForward(filter, shownOn.current, today)) });
+    }
+    shownOn.current = today;
+  });
+  return { formik, filter };
 }
 
 export const useAuditCases = (filter: AuditFilter | null): Paged<AuditCase> =>

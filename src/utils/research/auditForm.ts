@@ -33,3 +33,11 @@ export const filterOf = (values: AuditValues, calendar: Calendar): AuditFilter |
   rangeSchema(calendar).isValidSync(values, { context: values })
     ? { ...typedRange(values, calendar), type: values.type || null }
     : null;
+
+/** A period that ran up to an earlier "today", as it stands now. Any other period stays as it is. */
+export function carriedForward(period: DayRange, then: Day, today: Day): DayRange {
+  if (period.to !== then) return period;
+  const [name = ''] =
+    Object.entries(usualPeriods(then, '')).find(([, { from, to }]) => from === period.from && to === then) ?? [];
+  return usualPeriods(today, '')[name] ?? { from: period.from, to: today };
+}
