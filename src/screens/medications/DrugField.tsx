@@ -3,18 +3,22 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { TextField } from '../../components/form/TextField';
+import type { Medication } from '../../types/records';
 import { suggestDrugs, type DrugSuggestion } from '../../utils/treatment/drugSearch';
 import type { MedicationValues } from '../../utils/treatment/medicationForm';
 
-/** The drug's name, with suggestions. `replacedName` is the drug whose dose the form started with. */
-export function DrugField({ replacedName }: { replacedName?: string }): ReactElement {
+/** The drug's name, with suggestions. `replaced` is the medicine whose dose the form started with. */
+export function DrugField({ replaced }: { replaced?: Medication }): ReactElement {
   const { values, setValues } = useFormikContext<MedicationValues>();
   const suggestions = suggestDrugs(values.name);
   const settled = suggestions.some(({ name }) => name === values.name);
 
   function setDrug({ name, route }: DrugSuggestion): void {
     // One drug's dose must not pass to another unnoticed.
-    const regimen = values.name === replacedName && { dose: '', frequency: '' };
+    const regimen = values.name === replaced?.name && {
+      ...(values.dose === replaced.dose && { dose: '' }),
+      ...(values.frequency === replaced.frequency && { frequency: '' }),
+    };
     void setValues(current => ({ ...current, ...regimen, name, route: route ?? current.route }));
   }
 

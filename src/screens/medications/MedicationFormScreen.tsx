@@ -54,7 +54,7 @@ function MedicationForm({ title, subject }: { title: string; subject: SubjectAmo
           message={`Replaces ${dotted(replaced.name, describeRegimen(replaced))}. That stops on the start date below, and stays in the history.`}
         />
       )}
-      <DrugField replacedName={replaced?.name} />
+      <DrugField replaced={replaced} />
       <ChoiceField name="route" label="Route" names={ROUTE_NAMES} />
       {form.formik.values.route === 'ocular' && <ChoiceField name="eye" label="Eye" names={EYE_NAMES} />}
       <DateField future name="start" label="Start date" />

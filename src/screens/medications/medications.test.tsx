@@ -51,6 +51,14 @@ test('Change and Stop keep the history, and a dose does not pass to another drug
   expect(screen.queryByText('Current')).toBeNull();
 });
 
+test('a frequency that was typed before the new drug’s name stays', async () => {
+  await renderPatientTab('Medications', { medication: [timolol] });
+  await press('Change Timolol');
+  await fill({ Frequency: 'At night' });
+  await fill({ 'Drug name': 'Latanoprost' });
+  expect(screen.getByLabelText('Frequency')).toHaveDisplayValue('At night');
+});
+
 test('the same drop entered twice asks first', async () => {
   const stored = await renderPatientTab('Medications', { medication: [timolol] });
   await press('Add medication');
