@@ -48,3 +48,11 @@ test('a later home reading is the latest pressure, but is not compared with the 
   expect(trendOf(readings, 'OD', 'home').previous).toBeUndefined();
   expect(latestValues(readings, 'OS')).toEqual([]);
 });
+
+test('a home reading on the day of a clinic visit is the latest', () => {
+  const readings = [
+    ...visit('2024-04-03', [aPressure('OD', 18)]),
+    ...visit('2024-04-03', [aPressure('OD', 34)], '21:00'),
+  ];
+  expect(latestValues(readings, 'OD')).toMatchObject([{ value: 34 }]);
+});

@@ -36,7 +36,7 @@ const BLOOD_TIES: Record<Kin, Partial<Record<Kin, keyof typeof TITLES>>> = {
   grandchild: { me: 'grandparent', parent: 'greatGrandparent' },
 };
 
-export function meaningOf(label: string | null): Relation | undefined {
+function meaningOf(label: string | null): Relation | undefined {
   const word = fold(label ?? '');
   return Object.entries(RELATION_MEANINGS).find(([name, { also }]) => fold(name) === word || also?.includes(word))?.[1];
 }

@@ -48,9 +48,9 @@ export function trendOf(readings: readonly Reading[], eye: Eye, series: Series):
   return latest ? { latest, previous: pressureAt(visits.at(-2)) } : null;
 }
 
-/** An eye's latest acuity, and its latest pressure from the clinic or from home. */
+/** An eye's latest acuity, and its latest pressure from the clinic or from home. As on the graph, a day ends with its home readings. */
 export function latestValues(readings: readonly Reading[], eye: Eye): VisitValue[] {
   const [acuity, clinic, home] = SERIES.map(series => trendOf(readings, eye, series)?.latest);
-  const pressure = home && home.date > (clinic?.date ?? '') ? home : clinic;
+  const pressure = home && home.date >= (clinic?.date ?? '') ? home : clinic;
   return [acuity, pressure].filter(value => !!value);
 }
