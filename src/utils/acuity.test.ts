@@ -69,6 +69,8 @@ test.each([
   ['6/0', 'metric', /zero/],
   ['6/2', 'metric', /better than 6\/3/],
   ['good', 'metric', /Not an acuity/],
+  ['6/9 PH', 'metric', /Unaided, Corrected or Pinhole/],
+  ['20/40cc', 'imperial', /Unaided, Corrected or Pinhole/],
   ['6/9+', 'metric', /how many letters/],
   ['6/9-12', 'metric', /5 letters/],
   ['3.1', 'logmar', /worse than NLP/],

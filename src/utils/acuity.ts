@@ -25,6 +25,7 @@ const LOW_VISION_SPELLINGS: Record<LowVisionGrade, RegExp> = {
   LP: /^(?:l\.?p\.?|p\.?l\.?|light perception|perception of light)$/,
   NLP: /^(?:n\.?|no )(?:l\.?p\.?|p\.?l\.?|light perception|perception of light)$/,
 };
+const CORRECTION_WORDS = /(?:\b|\d)(?:ph|pinhole|cc|sc|[cs]gl|gls?|glasses|ua|(?:un)?aided|(?:un)?corrected|[bu]cva)\b/;
 const NOTATION_WORDS: [Notation, RegExp][] = [
   ['logmar', /log ?mar/],
   ['decimal', /decimal/],
@@ -71,6 +72,9 @@ function grade(plain: string, chosen: Notation): Parsed<Graded> {
 
   const fraction = plain.match(FRACTION);
   if (fraction) return fromFraction(fraction);
+  if (CORRECTION_WORDS.test(plain)) {
+    return refuse('Type the acuity alone. Say how it was measured with Unaided, Corrected or Pinhole');
+  }
   if (/\/.*(?:[+-]|p|part|partial)$/.test(plain)) {
     return refuse('Say how many letters were missed or gained, as in 6/9-2');
   }

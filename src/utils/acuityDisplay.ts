@@ -51,3 +51,9 @@ export function spellOutAcuity({ vaText, vaNotation }: Omit<StoredAcuity, 'value
   const suffix = NOTATION_SUFFIXES[vaNotation ?? ''];
   return suffix && parseNumber(text) !== null ? `${text.trim()} ${suffix}` : text;
 }
+
+/** "69 letters", for beside a value whose conversion hides what the chart gave. Otherwise empty. */
+export const asEntered = (acuity: StoredAcuity, unit: AcuityUnit): string =>
+  acuity.vaNotation === 'letters' || (acuity.vaText && formatAcuity(acuity, unit).startsWith('≈'))
+    ? spellOutAcuity(acuity)
+    : '';

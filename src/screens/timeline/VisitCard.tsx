@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { VISIT_TYPE_NAMES } from '../../data/labels';
 import { useAcuityUnit } from '../../hooks/usePreferences';
 import type { FullVisit, Measurement } from '../../types/records';
+import { asEntered } from '../../utils/acuityDisplay';
 import { formatDay } from '../../utils/calendar';
 import { methodOf } from '../../utils/readings';
 import { dotted } from '../../utils/text';
@@ -45,7 +46,7 @@ function EyeReadings({ readings }: { readings: Measurement[] }): ReactElement | 
   return readings.map(reading => (
     <Row key={reading.id} wrap gap={6} style={styles.reading}>
       <ReadingValue reading={reading} unit={unit} />
-      <Text variant="caption">{methodOf(reading)}</Text>
+      <Text variant="caption">{dotted(asEntered(reading, unit), methodOf(reading))}</Text>
     </Row>
   ));
 }

@@ -1,7 +1,7 @@
 import { EYE_NAMES } from '../../data/labels';
 import { EYES, type Eye, type Measurement, type Reading } from '../../types/records';
 import type { AcuityUnit } from '../../types/settings';
-import { lowVisionGrade, spellOutAcuity } from '../acuityDisplay';
+import { asEntered, lowVisionGrade } from '../acuityDisplay';
 import { formatDay } from '../calendar';
 import { latestTargets } from '../charts/targets';
 import { groupBy } from '../collections';
@@ -19,8 +19,7 @@ function valueOfReading(reading: Measurement, unit: AcuityUnit): ReportValue {
   if (reading.kind === 'IOP') return { text, note: methodOf(reading), amber: isAmber(reading.value) };
   // The reader does not know the user's display unit, and could take a bare 0.50 for a decimal acuity.
   const scale = unit === 'logmar' && !lowVisionGrade(reading) && 'logMAR';
-  const asEntered = (text.startsWith('≈') || reading.vaNotation === 'letters') && spellOutAcuity(reading);
-  return { text, note: dotted(scale, asEntered, methodOf(reading)) };
+  return { text, note: dotted(scale, asEntered(reading, unit), methodOf(reading)) };
 }
 
 const whenOf = ({ date, time }: Reading): string => (time ? `${formatDay(date)}, ${time}` : formatDay(date));
