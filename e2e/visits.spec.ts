@@ -62,6 +62,22 @@ test('check 10: deleting a patient says what goes, and frees their place', async
   await expect(text(page, 'No patients yet')).toBeVisible();
 });
 
+test('the second tap of a double tap enters nothing on the form that the first opens', async ({ page }) => {
+  await button(page, 'Add visit').click();
+  const { x, y } = await button(page, '6/12').boundingBox();
+  await back(page);
+  await button(page, 'Add visit').evaluate(
+    async (open, at) => {
+      open.click();
+      while (!document.querySelector('[aria-label="Right eye acuity"]')) await new Promise(requestAnimationFrame);
+      document.elementFromPoint(...at).click();
+    },
+    [x + 10, y + 10],
+  );
+  await button(page, '6/9').click();
+  await expect(field(page, 'Right eye acuity')).toHaveValue('6/9');
+});
+
 test('a double tap on Save makes one visit', async ({ page }) => {
   await button(page, 'Add visit').click();
   await button(page, '6/12').click();

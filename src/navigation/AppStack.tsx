@@ -16,6 +16,9 @@ import type { StackProps, StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere goes back unless told otherwise, which would take a slide along a graph.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS: { [Name in Exclude<keyof StackRoutes, 'Onboarding'>]: ComponentType<StackProps<Name>> } = {
   Home: HomeTabs,
   Patient: PatientTabs,
@@ -46,7 +49,7 @@ export function AppStack(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[useScheme()]} documentTitle={{ enabled: false }}>
       <LockGate>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={OPTIONS}>
           {(screens as [keyof StackRoutes, ComponentType][]).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

@@ -4,7 +4,7 @@ import { newId } from '../../services/device/ids';
 import { deleteDraft } from '../../services/records/drafts';
 import { countVisitLinks } from '../../services/records/visitHistory';
 import { saveVisit } from '../../services/records/visits';
-import { attempt, toast } from '../../stores/prompts';
+import { ask, attempt, toast, type Question } from '../../stores/prompts';
 import { deviceCalendar } from '../../utils/dateEntry';
 import { describeVisitDeletion } from '../../utils/deletion';
 import { Refusal } from '../../utils/parsed';
@@ -18,6 +18,13 @@ import { useWrite } from '../useRecords';
 import { useDraft } from './useDraft';
 import { useEarlyReviewQuestion } from './useReviews';
 import type { VisitSubject } from './useVisitSubject';
+
+const EMPTY_VISIT: Question = {
+  title: 'Save an empty visit?',
+  message: 'Nothing has been entered. It would still count as the last visit, and clear a review that is due.',
+  yes: 'Save anyway',
+  no: 'Keep editing',
+};
 
 /** The form of a clinic visit or a home reading. */
 export function useVisitForm(subject: VisitSubject): { form: RecordForm<VisitValues>; deleteVisit: () => void } {
@@ -33,12 +40,13 @@ export function useVisitForm(subject: VisitSubject): { form: RecordForm<VisitVal
   // Only the family home lists reviews, so only there is the question worth a tap.
   const listsReviews = useIsPersonal();
 
-  const form = useRecordForm({
+  const form: RecordForm<VisitValues> = useRecordForm({
     initialValues,
     schema: calendar => visitSchema(calendar, patient.dob, atHome),
     async save(values, calendar) {
       const visit = visitInput(values, patient.id, calendar, newId);
       if (atHome && !visit.measurements.length) throw new Refusal('Enter the pressure of at least one eye.');
+      if (!isStored && !form.formik.dirty && !(await ask(EMPTY_VISIT))) return false;
       await keeper.endWith(() => write(visit, draftOwner ?? undefined));
       toast(atHome ? 'Reading saved' : 'Visit saved');
       await offerPostOpLink(visit);

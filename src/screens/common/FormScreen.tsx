@@ -6,6 +6,7 @@ import { Row } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Page';
+import { TapShield } from '../../components/TapShield';
 import type { RecordForm } from '../../hooks/useRecordForm';
 import type { Loadable } from '../../types/loadable';
 import type { Patient } from '../../types/records';
@@ -46,6 +47,7 @@ export function FormScreen<Values>({ title, person, form, onSave, ...parts }: Pr
             <Button grow label="Save" busy={formik.isSubmitting} onPress={onSave ?? form.saveAndLeave} />
           </Row>
         </Footer>
+        <TapShield />
       </PushedScreen>
     </FormikProvider>
   );

@@ -37,7 +37,7 @@ const ROOMY = { width: 240, height: 700 };
 export function DrawingEditorScreen({ route, navigation }: StackProps<'DrawingEditor'>): ReactElement {
   // A stroke to the right would otherwise be taken for the back gesture.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-  const title = route.params.recordId ? 'Edit drawing' : 'Add drawing';
+  const title = route.params.recordId ? 'Edit drawing' : 'New drawing';
   return (
     <FormLoader title={title} from={useSubject('drawing', route.params)}>
       {subject => <Editor title={title} subject={subject} />}

@@ -58,6 +58,14 @@ test('a failed save says why and keeps the form, and the next try makes one visi
   expect(await listReadings(db, patient.id)).toHaveLength(1);
 });
 
+test('an untouched form asks before it saves an empty visit', async () => {
+  const { sqlite } = await openForm();
+  for (const name of ['Save', 'Keep editing']) await press(name);
+  expect(sqlite.raw.all('SELECT id FROM visit')).toEqual([]);
+  for (const name of ['Save', 'Save anyway']) await press(name);
+  expect(sqlite.raw.all('SELECT id FROM visit')).toHaveLength(1);
+});
+
 test('discarding a visit leaves no draft', async () => {
   const { sqlite } = await openForm();
   const drafts = () => sqlite.raw.all('SELECT id FROM draft');
