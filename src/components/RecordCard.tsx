@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   besideReport: { paddingRight: 36 },
   report: { position: 'absolute', top: 10, right: 4 },
   detail: { rowGap: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   actions: { justifyContent: 'flex-end', paddingHorizontal: 4, paddingBottom: 2 },
 });

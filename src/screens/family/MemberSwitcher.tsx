@@ -11,16 +11,23 @@ interface Props {
   onSwitch: (patientId: string) => void;
 }
 
+/** A longer relation would fill a small phone's strip, and hide the other members. */
+const LONGEST_RELATION = 24;
+
+/** A relation is enough, unless two members share it. */
+function chipLabel(member: Patient, family: Patient[]): string {
+  const { name, relation } = member;
+  if (!relation || relation.length > Math.max(LONGEST_RELATION, name.length)) return name;
+  return family.some(other => other !== member && other.relation === relation) ? personLabel(member) : relation;
+}
+
 export function MemberSwitcher({ family, onSwitch }: Props): ReactNode {
   const styles = useStyles();
   const shown = useShownPatient();
   if (family.length < 2) return null;
-  // A relation is enough, unless two members share it.
-  const isTelling = ({ relation }: Patient): boolean =>
-    family.filter(other => other.relation === relation).length === 1;
   const tabs = family.map(member => ({
     id: member.id,
-    label: member.relation && isTelling(member) ? member.relation : personLabel(member),
+    label: chipLabel(member, family),
     spoken: personLabel(member),
     chosen: member.id === shown.id,
     onPress: () => onSwitch(member.id),
