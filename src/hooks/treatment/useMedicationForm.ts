@@ -3,7 +3,6 @@ import { ask, toast } from '../../stores/prompts';
 import type { Day, Medication } from '../../types/records';
 import { formatDay } from '../../utils/calendar';
 import { parseDay } from '../../utils/dateEntry';
-import { describePeriod, describeRegimen } from '../../utils/medications';
 import { valueOf } from '../../utils/parsed';
 import { dotted } from '../../utils/text';
 import { findOverlap } from '../../utils/treatment/drugSearch';
@@ -15,6 +14,7 @@ import {
   stopSchema,
   type MedicationValues,
 } from '../../utils/treatment/medicationForm';
+import { describePeriod, describeRegimen } from '../../utils/treatment/medications';
 import { useRecordForm, type RecordForm } from '../useRecordForm';
 import { useWrite } from '../useRecords';
 import { useToday } from '../useToday';

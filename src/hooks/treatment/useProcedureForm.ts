@@ -2,7 +2,6 @@ import { saveProcedure } from '../../services/records/treatment/procedures';
 import { ask } from '../../stores/prompts';
 import type { Procedure } from '../../types/records';
 import { deviceCalendar } from '../../utils/dateEntry';
-import { describeProcedure, findRepeat } from '../../utils/procedures';
 import type { OpLinks } from '../../utils/treatment/opLinks';
 import {
   linksOf,
@@ -12,6 +11,7 @@ import {
   repeatedValues,
   type ProcedureValues,
 } from '../../utils/treatment/procedureForm';
+import { describeProcedure, findRepeat } from '../../utils/treatment/procedures';
 import { useClinicVisits } from '../useClinicVisits';
 import { useIsPersonal } from '../usePreferences';
 import { useRecordForm, type RecordForm } from '../useRecordForm';

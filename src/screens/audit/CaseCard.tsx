@@ -13,10 +13,10 @@ import type { AuditCase, CaseReadings } from '../../types/audit';
 import { formatDay } from '../../utils/calendar';
 import { personLabel } from '../../utils/person';
 import { describePressure, isAmber } from '../../utils/pressure';
-import { procedureTitle } from '../../utils/procedures';
 import { methodOf } from '../../utils/readings';
 import { missingLinks } from '../../utils/research/auditText';
 import { dotted } from '../../utils/text';
+import { procedureTitle } from '../../utils/treatment/procedures';
 
 export const CaseCard = memo(function CaseCard({ item }: { item: AuditCase }): ReactElement {
   const { navigate } = useNavigation();

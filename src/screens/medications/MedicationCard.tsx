@@ -6,7 +6,7 @@ import { RecordCard } from '../../components/RecordCard';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useToday';
 import type { Medication } from '../../types/records';
-import { describePeriod, describeRegimen, statusOf } from '../../utils/medications';
+import { describePeriod, describeRegimen, statusOf } from '../../utils/treatment/medications';
 import { StopSheet } from './StopSheet';
 
 export function MedicationCard({ medication }: { medication: Medication }): ReactElement {

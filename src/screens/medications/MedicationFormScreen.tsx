@@ -11,9 +11,9 @@ import { useSubjectAmong, type SubjectAmong } from '../../hooks/treatment/useSub
 import { useDeleteRecord } from '../../hooks/usePatientRecords';
 import type { StackProps } from '../../navigation/routes';
 import type { Medication } from '../../types/records';
-import { describeRegimen } from '../../utils/medications';
 import { hasAllergy } from '../../utils/person';
 import { dotted } from '../../utils/text';
+import { describeRegimen } from '../../utils/treatment/medications';
 import { FormLoader, FormScreen } from '../common/FormScreen';
 import { DrugField } from './DrugField';
 

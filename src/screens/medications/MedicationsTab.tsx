@@ -6,7 +6,7 @@ import { useShownPatient } from '../../context/shownPatient';
 import { usePatientRecords } from '../../hooks/usePatientRecords';
 import { useToday } from '../../hooks/useToday';
 import type { Day, Medication } from '../../types/records';
-import { splitMedications, type MedicationStatus } from '../../utils/medications';
+import { splitMedications, type MedicationStatus } from '../../utils/treatment/medications';
 import { RecordList } from '../common/RecordList';
 import { MedicationCard } from './MedicationCard';
 

@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { useShownPatient } from '../../context/shownPatient';
 import { useStopForm } from '../../hooks/treatment/useMedicationForm';
 import type { Medication } from '../../types/records';
-import { describeRegimen } from '../../utils/medications';
 import { personLabel } from '../../utils/person';
+import { describeRegimen } from '../../utils/treatment/medications';
 
 export function StopSheet({ medication, onClose }: { medication: Medication; onClose: () => void }): ReactElement {
   const { formik, failure, saveAndLeave } = useStopForm(medication);

@@ -9,7 +9,7 @@ import { EYE_NAMES } from '../../data/labels';
 import { useToday } from '../../hooks/useToday';
 import type { Procedure } from '../../types/records';
 import { formatFromToday, formatMonth } from '../../utils/calendar';
-import { summariseInjections } from '../../utils/procedures';
+import { summariseInjections } from '../../utils/treatment/procedures';
 
 /** Each eye's course of injections, and the way to add its next one. */
 export function InjectionsCard({

@@ -9,8 +9,8 @@ import { useLinkedVisits } from '../../hooks/treatment/useLinkedVisits';
 import { useAcuityUnit } from '../../hooks/usePreferences';
 import type { Procedure } from '../../types/records';
 import { formatDay } from '../../utils/calendar';
-import { describeProcedure, isInjection, procedureTitle } from '../../utils/procedures';
 import { dotted } from '../../utils/text';
+import { describeProcedure, isInjection, procedureTitle } from '../../utils/treatment/procedures';
 import { describeDistance, describeEyeAt } from '../../utils/treatment/visitChoice';
 
 interface Props {

@@ -13,10 +13,10 @@ import { useDeleteRecord } from '../../hooks/usePatientRecords';
 import type { StackProps } from '../../navigation/routes';
 import type { Procedure } from '../../types/records';
 import { deviceCalendar, parseDay } from '../../utils/dateEntry';
-import { isInjection } from '../../utils/procedures';
 import { perEye } from '../../utils/readings';
 import { isOnSide, type OpLink } from '../../utils/treatment/opLinks';
 import { INJECTED_DRUGS, SUGGESTED } from '../../utils/treatment/procedureForm';
+import { isInjection } from '../../utils/treatment/procedures';
 import { FormLoader, FormScreen } from '../common/FormScreen';
 import { VisitLinkField } from '../common/VisitLinkField';
 

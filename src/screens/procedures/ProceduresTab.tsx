@@ -4,7 +4,7 @@ import { Loaded } from '../../components/Loaded';
 import { useShownPatient } from '../../context/shownPatient';
 import { usePatientRecords } from '../../hooks/usePatientRecords';
 import type { Procedure } from '../../types/records';
-import { placesInCourse } from '../../utils/procedures';
+import { placesInCourse } from '../../utils/treatment/procedures';
 import { RecordList } from '../common/RecordList';
 import { InjectionsCard } from './InjectionsCard';
 import { ProcedureCard } from './ProcedureCard';

@@ -14,7 +14,7 @@ import { asEntered } from '../../utils/acuityDisplay';
 import { formatDay } from '../../utils/calendar';
 import { methodOf } from '../../utils/readings';
 import { dotted } from '../../utils/text';
-import { visitFacts } from '../../utils/visitText';
+import { visitFacts } from '../../utils/visits/visitText';
 
 export function VisitCard({ visit }: { visit: FullVisit }): ReactElement {
   const { navigate } = useNavigation();

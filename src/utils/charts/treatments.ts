@@ -1,7 +1,7 @@
 import type { Tone } from '../../theme/palettes';
 import type { Day, Medication, Procedure } from '../../types/records';
-import { isInjection } from '../procedures';
 import { capitalise, fold } from '../text';
+import { isInjection } from '../treatment/procedures';
 
 /** A procedure, or the start of a medication. */
 export interface Treatment {

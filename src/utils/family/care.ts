@@ -2,9 +2,9 @@ import { EYE_NAMES } from '../../data/labels';
 import { EYES, type Day } from '../../types/records';
 import type { Overview } from '../../types/views';
 import { daysBetween, formatDay } from '../calendar';
-import { describeRegimen, splitMedications } from '../medications';
-import { describeInjections, summariseInjections } from '../procedures';
 import { dotted } from '../text';
+import { describeRegimen, splitMedications } from '../treatment/medications';
+import { describeInjections, summariseInjections } from '../treatment/procedures';
 import { describeDue } from '../visits/reviews';
 
 // A course has no stop date. Implants are repeated about twice a year, so a year without one is not current.

@@ -2,11 +2,11 @@ import { EYE_NAMES, NOTE_CATEGORY_NAMES, SURGEON_ROLE_NAMES } from '../../data/l
 import type { Annotation, Drawing, FullVisit, Procedure } from '../../types/records';
 import { formatDay } from '../calendar';
 import { CHART_TITLES } from '../charts/chart';
-import { procedureTitle } from '../procedures';
-import { realComplications } from '../treatment/complications';
 import { dotted } from '../text';
+import { realComplications } from '../treatment/complications';
+import { procedureTitle } from '../treatment/procedures';
 import { describeDistance, describeEyeAt, visitTitle } from '../treatment/visitChoice';
-import { visitFacts } from '../visitText';
+import { visitFacts } from '../visits/visitText';
 import type { Report, ReportBlock, ReportFact } from './model';
 import {
   chartBlocks,

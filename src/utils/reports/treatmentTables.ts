@@ -2,10 +2,10 @@ import { EYE_NAMES } from '../../data/labels';
 import { EYES, type Day, type Medication, type Procedure } from '../../types/records';
 import { formatDay, formatRange } from '../calendar';
 import { groupBy } from '../collections';
-import { describePeriod, siteOf, splitMedications } from '../medications';
-import { describeInjections, isInjection, procedureTitle, summariseInjections } from '../procedures';
-import { realComplications } from '../treatment/complications';
 import { dotted, fold } from '../text';
+import { realComplications } from '../treatment/complications';
+import { describePeriod, siteOf, splitMedications } from '../treatment/medications';
+import { describeInjections, isInjection, procedureTitle, summariseInjections } from '../treatment/procedures';
 import type { ReportBlock, ReportCell } from './model';
 import { NONE_RECORDED } from './patientReport';
 

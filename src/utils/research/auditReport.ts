@@ -3,9 +3,9 @@ import type { AuditCase, AuditFilter, AuditSummary, CaseReadings, Tally } from '
 import type { Day } from '../../types/records';
 import type { AcuityUnit } from '../../types/settings';
 import { formatDay, formatRange } from '../calendar';
-import { procedureTitle } from '../procedures';
 import type { Report, ReportBlock, ReportCell } from '../reports/model';
 import { dotted, formatCount } from '../text';
+import { procedureTitle } from '../treatment/procedures';
 import { auditCaveats, auditFigures, auditSubject, caseValues, formatRate } from './auditText';
 
 /** About seventy pages, and several years of a busy surgeon's work. The figures always cover every case. */

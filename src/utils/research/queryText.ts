@@ -3,9 +3,9 @@ import { OPERATOR_NAMES, QUERY_FIELD_NAMES } from '../../data/queryFields';
 import type { Criterion, Evidence, MatchedProcedure, MatchedVisit, Query, QueryMatch } from '../../types/query';
 import type { Day, QueryCondition, QueryField } from '../../types/records';
 import { formatAge, formatDay, formatGap } from '../calendar';
-import { describePeriod } from '../medications';
-import { procedureTitle } from '../procedures';
 import { dotted, fold } from '../text';
+import { describePeriod } from '../treatment/medications';
+import { procedureTitle } from '../treatment/procedures';
 import { showOperand } from './queryForm';
 
 const UNITS: Partial<Record<QueryField, string>> = { age: ' years', iop: ' mmHg' };

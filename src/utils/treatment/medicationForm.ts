@@ -3,9 +3,9 @@ import type { Day, Medication, Route, Side } from '../../types/records';
 import { formatDay } from '../calendar';
 import { checkDay, parseDay, type Calendar } from '../dateEntry';
 import { lineRule, parsedRule, requiredLineRule, textRule } from '../fieldRules';
-import { checkStop, stopOnChange } from '../medications';
 import { valueOf, type Parsed } from '../parsed';
 import { tidy } from '../text';
+import { checkStop, stopOnChange } from './medications';
 
 export interface MedicationValues {
   name: string;

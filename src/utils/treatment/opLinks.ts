@@ -1,7 +1,7 @@
 import type { Day, Eye, FullVisit, Procedure, Visit } from '../../types/records';
 import { daysBetween, formatDay, shiftDay } from '../calendar';
-import { isInjection } from '../procedures';
 import { bestAcuity, meanPressure } from '../readings';
+import { isInjection } from './procedures';
 import { nearestFirst } from './visitChoice';
 
 export type OpLink = 'preVisitId' | 'postVisitId';

@@ -6,11 +6,11 @@ import { formatDay } from '../calendar';
 import { parseDay, type Calendar } from '../dateEntry';
 import { dayRule, lineRule, requiredLineRule, tagsRule, textRule } from '../fieldRules';
 import { Refusal, valueOf } from '../parsed';
-import { isInjection } from '../procedures';
 import { listOfTags, tagsOf, type Tags } from '../tags';
 import { spelledAsIn } from '../text';
 import { brandedName } from './drugNames';
 import { linkProblems, suggestLinks, type OpLink, type OpLinks } from './opLinks';
+import { isInjection } from './procedures';
 
 /** The value of a link that the user has not chosen, which follows the date and eye. */
 export const SUGGESTED = 'suggested';

@@ -1,7 +1,7 @@
 import type { Day, Medication } from '../../../types/records';
 import { checkDay } from '../../../utils/dateEntry';
-import { checkStop, stopOnChange } from '../../../utils/medications';
 import { Refusal, valueOf } from '../../../utils/parsed';
+import { checkStop, stopOnChange } from '../../../utils/treatment/medications';
 import type { Db } from '../connection';
 import { getRecord, putRecords } from '../store';
 import { requireOwner } from './owner';

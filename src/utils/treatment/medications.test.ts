@@ -1,4 +1,4 @@
-import { aMedication } from '../../dev/records/builders';
+import { aMedication } from '../../../dev/records/builders';
 import { describePeriod, describeRegimen, splitMedications, statusOf } from './medications';
 
 const TODAY = '2024-04-03';

@@ -1,5 +1,5 @@
-import { aProcedure } from '../../dev/records/builders';
-import { INJECTION, PROCEDURE_TYPES } from '../data/terms';
+import { aProcedure } from '../../../dev/records/builders';
+import { INJECTION, PROCEDURE_TYPES } from '../../data/terms';
 import { describeInjections, isInjection, placesInCourse, summariseInjections } from './procedures';
 
 const injection = (eye, date, drug = '') => aProcedure({ patientId: 'p', type: INJECTION, eye, date, drug });

@@ -1,9 +1,9 @@
-import { INTRAVITREAL_DRUGS } from '../data/drugs';
-import { EYE_NAMES } from '../data/labels';
-import { EYES, type Day, type Eye, type PerEye, type Procedure } from '../types/records';
-import { formatDay, formatFromToday, formatGap } from './calendar';
-import { perEye } from './readings';
-import { counted, dotted, sameText } from './text';
+import { INTRAVITREAL_DRUGS } from '../../data/drugs';
+import { EYE_NAMES } from '../../data/labels';
+import { EYES, type Day, type Eye, type PerEye, type Procedure } from '../../types/records';
+import { formatDay, formatFromToday, formatGap } from '../calendar';
+import { perEye } from '../readings';
+import { counted, dotted, sameText } from '../text';
 
 /** Intervals between injections are prescribed in weeks. */
 const LONGEST_INTERVAL_WEEKS = 26;

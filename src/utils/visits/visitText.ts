@@ -1,6 +1,6 @@
-import { EYE_NAMES } from '../data/labels';
-import type { FullVisit, Symptom } from '../types/records';
-import { formatDay } from './calendar';
+import { EYE_NAMES } from '../../data/labels';
+import type { FullVisit, Symptom } from '../../types/records';
+import { formatDay } from '../calendar';
 
 const describeSymptom = ({ name, eye, severity }: Symptom): string =>
   `${name} (${EYE_NAMES[eye].toLowerCase()}, severity ${severity} of 10)`;

@@ -1,8 +1,8 @@
-import { EYE_NAMES } from '../data/labels';
-import type { Day, Medication } from '../types/records';
-import { formatDay, formatRange } from './calendar';
-import { accept, refuse, type Parsed } from './parsed';
-import { dotted } from './text';
+import { EYE_NAMES } from '../../data/labels';
+import type { Day, Medication } from '../../types/records';
+import { formatDay, formatRange } from '../calendar';
+import { accept, refuse, type Parsed } from '../parsed';
+import { dotted } from '../text';
 
 export type MedicationStatus = 'current' | 'upcoming' | 'past';
 type Period = Pick<Medication, 'start' | 'stop'>;
