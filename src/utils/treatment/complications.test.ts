@@ -17,7 +17,14 @@ test('ways of saying "none" are not complications', () => {
     'Uneventful',
   ];
   const more = ['nil intra-op', 'No intraoperative complications', 'Not applicable', 'None so far', 'nil of note'];
-  const denied = ['no PCR', 'Nil vitreous loss.', 'No PCR or vitreous loss', 'Routine, no PC tear', 'without hyphema'];
+  const denied = [
+    'no PCR',
+    'Nil vitreous loss.',
+    'No PCR or vitreous loss',
+    'Routine, no PC tear',
+    'without hyphema',
+    'no PCR and no CMO',
+  ];
   expect(realComplications([...none, ...more, ...denied])).toEqual([]);
 });
 
@@ -40,6 +47,9 @@ test.each([
   ['PCR, no vitreous loss', ['Posterior capsule rupture']],
   ['PCR with no vitreous loss', ['Posterior capsule rupture']],
   ['PCR without vitreous loss', ['Posterior capsule rupture']],
+  ['PCR (no vitreous loss)', ['Posterior capsule rupture']],
+  ['PCR - no vitreous loss', ['Posterior capsule rupture']],
+  ['Nil intra-op; CMO at 6 weeks', ['Cystoid macular oedema']],
   ['No PCR but iris trauma', ['Iris trauma']],
   ['CME, slow to settle', ['Cystoid macular oedema', 'slow to settle']],
   ['Nausea and vomiting', ['Nausea and vomiting']],

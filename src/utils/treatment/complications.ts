@@ -1,19 +1,21 @@
 import { COMPLICATION_SHORTHAND, COMPLICATIONS } from '../../data/terms';
-import { fold, spelledAsIn } from '../text';
+import { fold, tidy } from '../text';
 
 const DENIALS = /^(?:no|none|nil|nill|nothing|without|zero|0|na|nad|uneventful|uncomplicated|routine)$/;
 const FILLERS =
   /^(?:complications?|comps?|issues?|problems?|adverse|events?|(?:intra|post|peri)?(?:op|operative(?:ly)?)?|known|noted?|recorded|reported|seen|observed|significant|surgery|procedure|case|of|to|report|date|so|far|yet|at|all)$/;
-const BETWEEN_CLAUSES = /[,;]|\.\s|\bbut\b|(?=\bwithout\b)/i;
+const BETWEEN_CLAUSES = /[,;]|\.\s|\s[-–]\s|\bbut\b|(?:\b(?:and|with) )?(?=\b(?:no|nil|without) )/i;
 const BETWEEN_COMPLICATIONS = /[+&/]|\b(?:and|with|n?or)\b/i;
-
-function listedName(text: string): string {
-  const bare = text.replace(/\.\s*$/, '');
-  const [name] = Object.entries(COMPLICATION_SHORTHAND).find(([, shorthand]) => shorthand.test(fold(bare))) ?? [];
-  return name ?? spelledAsIn(COMPLICATIONS, bare);
-}
+const REMARK = /(?:[().]|\s(?:at|on|after|during|day)\b).*/;
 
 const isListed = (name: string): boolean => COMPLICATIONS.includes(name);
+
+/** "CMO at 6 weeks" is cystoid macular oedema. */
+function listedName(text: string): string {
+  const bare = fold(text).replace(REMARK, '').trim();
+  return COMPLICATIONS.find(name => fold(name) === bare || COMPLICATION_SHORTHAND[name]?.test(bare)) ?? tidy(text);
+}
+
 const namesIn = (clause: string): string[] => clause.split(BETWEEN_COMPLICATIONS).map(listedName);
 
 function saysNone(text: string): boolean {
