@@ -15,9 +15,10 @@ export function useQueryMatches(query: Query): Paged<QueryMatch> & { total: numb
   const today = useToday();
   const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: ['matches', query, today],
-    async queryFn({ pageParam }) {
-      const ids = pageParam ?? (await findMatches(db, query, today));
-      return { ids, matches: await explainMatches(db, query, today, ids.slice(0, PAGE_MATCHES)) };
+    async queryFn({ pageParam: remainingIds }) {
+      if (!remainingIds) return findMatches(db, query, today, PAGE_MATCHES);
+      const matches = await explainMatches(db, query, today, remainingIds.slice(0, PAGE_MATCHES));
+      return { ids: remainingIds, matches };
     },
     initialPageParam: null as string[] | null,
     getNextPageParam: ({ ids }) => (ids.length > PAGE_MATCHES ? ids.slice(PAGE_MATCHES) : null),

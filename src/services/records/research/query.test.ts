@@ -8,6 +8,7 @@ import { explainMatches, findMatches } from './query';
 import { listSavedQueries, saveQuery } from './savedQueries';
 
 const TODAY = '2025-02-28';
+const PAGE_SIZE = 30;
 let db;
 beforeEach(async () => (db = await openScratchRecords()));
 afterEach(() => db.close());
@@ -26,8 +27,8 @@ const joined = (logic, conditions) => ({
   logic,
   conditions: conditions.map(([field, op, value, upper]) => ({ field, op, value, upper })),
 });
-const run = async query => explainMatches(db, query, TODAY, await findMatches(db, query, TODAY));
-const all = async (...conditions) => (await run(joined('AND', conditions))).map(match => match.name);
+const runQuery = async query => (await findMatches(db, query, TODAY, PAGE_SIZE)).matches;
+const all = async (...conditions) => (await runQuery(joined('AND', conditions))).map(match => match.name);
 const reasons = match => match.evidence.map(one => describeEvidence(one, match, TODAY).text);
 
 test('check 9: glaucoma AND IOP > 21 lists only those with a reading above 21, and shows it', async () => {
@@ -38,7 +39,7 @@ test('check 9: glaucoma AND IOP > 21 lists only those with a reading above 21, a
   await add('Unmeasured', { diagnoses });
   await add('No glaucoma', once(aPressure('OD', 30)));
 
-  const matches = await run(
+  const matches = await runQuery(
     joined('AND', [
       ['diagnosis', 'contains', 'glaucoma'],
       ['iop', 'gt', '21'],
@@ -62,7 +63,7 @@ test('under AND, acuity, IOP and date hold at one visit and in one eye; under OR
   expect(await all(...conditions)).toEqual(['Both']);
   expect(await all(conditions[0], ['date', 'lt', '2024-02-01'])).toEqual(['Two visits']);
   expect(await all(conditions[1], ['date', 'lt', '2024-02-01'])).toEqual([]);
-  expect((await run(joined('OR', conditions))).map(match => match.evidence.length)).toEqual([2, 2, 2]);
+  expect((await runQuery(joined('OR', conditions))).map(match => match.evidence.length)).toEqual([2, 2, 2]);
 });
 
 test('acuity is the reading on the graph’s line, and a missing reading never matches', async () => {
@@ -91,7 +92,7 @@ test('with a procedure type the date is the procedure’s, and readings are of t
   await add('That morning', { procedures, visits: [high('2024-03-10')] });
 
   const march = ['date', 'between', '2024-03-01', '2024-03-31'];
-  const matches = await run(joined('AND', [['procedure', 'eq', 'trabeculectomy'], march, ['iop', 'gt', '21']]));
+  const matches = await runQuery(joined('AND', [['procedure', 'eq', 'trabeculectomy'], march, ['iop', 'gt', '21']]));
   expect(matches.map(({ evidence: [found] }) => describeTiming(found.visit, found.procedures[0]))).toEqual([
     '6 weeks after Trabeculectomy on 10 Mar 2024',
     '2 days before Trabeculectomy on 10 Mar 2024',
@@ -103,7 +104,7 @@ test('with a procedure type the date is the procedure’s, and readings are of t
 test('in a course of injections, a reading is timed from the one that it followed', async () => {
   const procedures = ['2024-01-01', '2024-02-01', '2024-02-05'].map(date => ({ date, type: 'Injection' }));
   await add('Spike', { procedures, visits: [seen('2024-02-04', aPressure('OD', 35))] });
-  const [{ evidence }] = await run(
+  const [{ evidence }] = await runQuery(
     joined('AND', [
       ['procedure', 'contains', 'inj'],
       ['iop', 'gt', '30'],
@@ -169,7 +170,7 @@ test.each([
   [['age', 'contains', '6'], /cannot be compared/],
 ])('%j is refused, whether run or saved, and never dropped', async (condition, reason) => {
   const query = joined('OR', [['age', 'gt', '1'], condition]);
-  await expect(run(query)).rejects.toThrow(reason);
+  await expect(runQuery(query)).rejects.toThrow(reason);
   await expect(saveQuery(db, { id: 'a', name: 'A', ...query })).rejects.toThrow(reason);
 });
 
@@ -184,4 +185,39 @@ test('a saved query can be renamed, but not to a blank or to another’s name', 
     { id: 'b', name: 'all raised', ...query },
     { id: 'a', name: 'Raised', ...query },
   ]);
+});
+
+describe('pagination', () => {
+  const query = joined('AND', [['iop', 'gt', '21']]);
+  const getNames = matches => matches.map(match => match.name);
+
+  beforeEach(async () => {
+    for (const name of ['Patient D', 'Patient B', 'Patient C', 'Patient A']) {
+      await add(name, once(aPressure('OD', 30)));
+    }
+  });
+
+  test('findMatches returns the first pageSize matches, sorted by name', async () => {
+    const { matches } = await findMatches(db, query, TODAY, 2);
+    expect(getNames(matches)).toEqual(['Patient A', 'Patient B']);
+  });
+
+  test('findMatches returns every matching id, regardless of pageSize', async () => {
+    const { ids } = await findMatches(db, query, TODAY, 2);
+    expect(ids).toHaveLength(4);
+  });
+
+  test('explainMatches returns the next page from the remaining ids', async () => {
+    const { ids } = await findMatches(db, query, TODAY, 2);
+    const matches = await explainMatches(db, query, TODAY, ids.slice(2));
+    expect(getNames(matches)).toEqual(['Patient C', 'Patient D']);
+  });
+});
+
+test('findMatches preserves patient fields that contain JSON syntax or leading zeros', async () => {
+  const name = 'Иван "[1]" \\ 李';
+  const expectedFields = { mrn: '007', relation: null, diagnoses: ['{"a": 1}'], riskFactors: ['null'] };
+  await add(name, { ...expectedFields, ...once(aPressure('OD', 30)) });
+  const matches = await runQuery(joined('AND', [['iop', 'gt', '21']]));
+  expect(matches).toMatchObject([{ name, ...expectedFields }]);
 });

@@ -163,17 +163,26 @@ describe.each(CLINICS)('clinic %i', seed => {
 
   test('queries find the same patients, each with a reason', async () => {
     let selective = 0;
-    const property = fc.asyncProperty(query, async asked => {
-      const groups = asked.logic === 'AND' ? [asked.conditions] : asked.conditions.map(test => [test]);
+    const property = fc.asyncProperty(query, async generatedQuery => {
+      const groups =
+        generatedQuery.logic === 'AND' ? [generatedQuery.conditions] : generatedQuery.conditions.map(test => [test]);
       const expected = people.filter(patient => groups.some(group => matchesAll(patient, group)));
-      const ids = await findMatches(db, asked, TODAY);
+      const { ids, matches } = await findMatches(db, generatedQuery, TODAY, people.length);
       expect([...ids].sort()).toEqual(expected.map(({ id }) => id).sort());
-      const explained = (await explainMatches(db, asked, TODAY, ids)).filter(match => match.evidence.length);
+      const explained = matches.filter(match => match.evidence.length);
       expect(explained.map(({ id }) => id)).toEqual(ids);
       if (ids.length && ids.length < people.length) selective++;
     });
     await fc.assert(property, runs);
     expect(selective).toBeGreaterThan(RUNS_PER_CLINIC / 2);
+  });
+
+  test('explainMatches returns the same evidence as findMatches', async () => {
+    const property = fc.asyncProperty(query, async generatedQuery => {
+      const { ids, matches: expectedMatches } = await findMatches(db, generatedQuery, TODAY, people.length);
+      expect(await explainMatches(db, generatedQuery, TODAY, ids)).toEqual(expectedMatches);
+    });
+    await fc.assert(property, { ...runs, numRuns: 25 });
   });
 
   test('audits give the same figures and cases', async () => {
